@@ -1,0 +1,34 @@
+import { z } from 'zod';
+
+import { defineRoutes } from './route';
+
+export const serviceInfo = z.object({
+  demo: z.boolean(),
+  country: z.string(),
+  currency: z.string(),
+  emergencyNumber: z.string(),
+  /** A browser key for the Google map view. Phones carry theirs in the build. */
+  mapsKey: z.string().nullable(),
+});
+export type ServiceInfo = z.infer<typeof serviceInfo>;
+
+export const serviceRoutes = defineRoutes({
+  health: {
+    method: 'GET',
+    path: '/health',
+    summary: 'Whether the server can serve',
+    access: 'public',
+    output: z.object({
+      status: z.enum(['ok', 'behind']),
+      overdueSeconds: z.number(),
+      outboxAgeSeconds: z.number(),
+    }),
+  },
+  info: {
+    method: 'GET',
+    path: '/service',
+    summary: 'The settings that the app needs before sign-in',
+    access: 'public',
+    output: serviceInfo,
+  },
+});
