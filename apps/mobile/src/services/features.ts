@@ -1,0 +1,12 @@
+import type { Stop } from '@/lib/listeners';
+import { keepUserCurrent, refreshOnFrames } from '@/services/live-data';
+import { startSocket } from '@/services/socket';
+import { startSendingUnsent } from '@/services/unsent';
+
+/** What runs while someone is signed in. Each entry starts its work and returns how to stop it. */
+export const SIGNED_IN_SERVICES: (() => Stop)[] = [
+  startSocket,
+  refreshOnFrames,
+  keepUserCurrent,
+  startSendingUnsent,
+];
