@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/common/screen';
+import { AccountSection } from '@/components/settings/account-section';
+import { NotificationSection } from '@/components/settings/notification-section';
+import { SignOutSection } from '@/components/settings/sign-out-section';
+import { ThemeSection } from '@/components/settings/theme-section';
+import { useUser } from '@/stores/session';
+
+export default function SettingsScreen() {
+  const { t } = useTranslation();
+  const user = useUser();
+  if (!user) return null;
+  return (
+    <Screen title={t('navigation.settings')}>
+      <AccountSection user={user} />
+      <NotificationSection user={user} />
+      <ThemeSection />
+      <SignOutSection />
+    </Screen>
+  );
+}

@@ -1,0 +1,26 @@
+import '../../global.css';
+import '@/lib/i18n';
+
+import { Stack } from 'expo-router';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { ToastHost } from '@/components/common/toast-host';
+import { DataProvider } from '@/components/providers/data-provider';
+import { CrashScreen } from '@/components/shell/crash-screen';
+import { ThemeFrame } from '@/components/shell/theme-frame';
+import { KeyboardProvider } from '@/components/ui/keyboard';
+
+export default function RootLayout() {
+  return (
+    <KeyboardProvider>
+      <ThemeFrame>
+        <DataProvider>
+          <ErrorBoundary FallbackComponent={CrashScreen}>
+            <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
+          </ErrorBoundary>
+          <ToastHost />
+        </DataProvider>
+      </ThemeFrame>
+    </KeyboardProvider>
+  );
+}

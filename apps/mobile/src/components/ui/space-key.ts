@@ -1,0 +1,2 @@
+/** A phone activates every role alike; see the web twin. */
+export const pressOnSpace: (onPress?: () => void) => object = () => ({});

@@ -1,0 +1,77 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { ScrollView, View } from 'react-native';
+
+import { CountBadge, useCountedLabel } from './count-badge';
+import { Tappable } from './tappable';
+import { Text } from './text';
+
+interface TabItem<Key> {
+  key: Key;
+  label: string;
+  count?: number;
+}
+
+interface TabsProps<Key> {
+  /** The accessible name of the set. */
+  label: string;
+  tabs: readonly TabItem<Key>[];
+  value: Key;
+  onChange: (key: Key) => void;
+  className?: string;
+}
+
+/** Underlined tabs within a screen. They scroll sideways when they do not fit. */
+export function Tabs<Key extends string>({
+  label,
+  tabs,
+  value,
+  onChange,
+  className,
+}: TabsProps<Key>) {
+  return (
+    <View className={cn('border-b border-line', className)}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        contentContainerClassName="grow"
+      >
+        <View role="tablist" aria-label={label} className="grow flex-row">
+          {tabs.map((tab) => (
+            <Tab
+              key={tab.key}
+              tab={tab}
+              selected={tab.key === value}
+              onPress={() => onChange(tab.key)}
+            />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+interface TabProps {
+  tab: TabItem<string>;
+  selected: boolean;
+  onPress: () => void;
+}
+
+function Tab({ tab: { label, count = 0 }, selected, onPress }: TabProps) {
+  return (
+    <Tappable
+      role="tab"
+      label={useCountedLabel(label, count)}
+      aria-selected={selected}
+      onPress={onPress}
+      className={cn(
+        'grow flex-row items-center justify-center gap-1.5 border-b-2 px-3',
+        selected ? 'border-info-ink' : 'border-transparent',
+      )}
+    >
+      <Text variant="label" tone={selected ? 'info' : 'muted'}>
+        {label}
+      </Text>
+      <CountBadge count={count} />
+    </Tappable>
+  );
+}

@@ -1,0 +1,47 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+
+import { type Ink, inks } from './tones';
+
+const variants = {
+  body: { className: 'text-base', tone: 'body' },
+  strong: { className: 'text-base font-semibold', tone: 'heading' },
+  label: { className: 'text-sm font-semibold', tone: 'heading' },
+  small: { className: 'text-sm', tone: 'muted' },
+  caption: { className: 'text-xs', tone: 'muted' },
+} as const;
+
+interface TextProps extends NativeTextProps {
+  variant?: keyof typeof variants;
+  tone?: Ink;
+}
+
+export function Text({ variant = 'body', tone, className, ...props }: TextProps) {
+  const look = variants[variant];
+  return (
+    <NativeText
+      className={cn(look.className, inks[tone ?? look.tone].className, className)}
+      {...props}
+    />
+  );
+}
+
+const headingSizes = { sm: 'text-base', md: 'text-lg', lg: 'text-xl', xl: 'text-3xl' };
+
+interface HeadingProps extends Omit<TextProps, 'variant'> {
+  size?: keyof typeof headingSizes;
+  /** The screen's title is level 1. */
+  level?: 1 | 2 | 3;
+}
+
+export function Heading({ size = 'md', level = 2, className, ...props }: HeadingProps) {
+  return (
+    <Text
+      role="heading"
+      aria-level={level}
+      tone="heading"
+      className={cn('font-bold', headingSizes[size], className)}
+      {...props}
+    />
+  );
+}

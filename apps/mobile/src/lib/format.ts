@@ -1,0 +1,80 @@
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { isToday } from 'date-fns/isToday';
+import { parseISO } from 'date-fns/parseISO';
+import { getLocales } from 'expo-localization';
+
+import { i18n } from './i18n';
+
+/** An ISO time or calendar date, milliseconds, or a Date. */
+type Moment = string | number | Date;
+
+const KM_PER_MILE = 1.609344;
+const REGIONS_WITH_MILES = ['US', 'GB', 'LR', 'MM'];
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+const DAY = 24 * HOUR;
+
+const region = () => getLocales()[0].regionCode ?? '';
+
+/** The app's language, with the habits of the device's region. */
+const locale = () => [i18n.resolvedLanguage ?? 'en', region()].filter(Boolean).join('-');
+
+// parseISO reads a calendar date as local midnight; `new Date` would show the day before.
+const toDate = (moment: Moment) =>
+  typeof moment === 'string' ? parseISO(moment) : new Date(moment);
+
+const formatMoment = (moment: Moment, options: Intl.DateTimeFormatOptions) =>
+  new Intl.DateTimeFormat(locale(), options).format(toDate(moment));
+
+export const formatNumber = (value: number, maximumFractionDigits = 1) =>
+  new Intl.NumberFormat(locale(), { maximumFractionDigits }).format(value);
+
+/** "1.9 mi" or "3 km". */
+export function formatDistance(km: number) {
+  const unit = REGIONS_WITH_MILES.includes(region()) ? 'miles' : 'kilometres';
+  const length = unit === 'miles' ? km / KM_PER_MILE : km;
+  const value = formatNumber(Math.max(length, 0.1), length < 10 ? 1 : 0);
+  return i18n.t(`units.${unit}`, { value });
+}
+
+const moneyFormat = (currency: string) =>
+  new Intl.NumberFormat(locale(), { style: 'currency', currency });
+
+/** 100 for dollars, 1 for yen. */
+export const minorUnitsPerMajor = (currency: string) =>
+  10 ** (moneyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2);
+
+export const formatMoney = (amountMinor: number, currency: string) =>
+  moneyFormat(currency).format(amountMinor / minorUnitsPerMajor(currency));
+
+const TIME = { hour: 'numeric', minute: '2-digit' } as const;
+const DAY_OF_YEAR = { month: 'short', day: 'numeric' } as const;
+
+export const formatTime = (moment: Moment) => formatMoment(moment, TIME);
+
+export const formatDate = (moment: Moment) =>
+  formatMoment(moment, { year: 'numeric', ...DAY_OF_YEAR });
+
+/** The time alone for today, else with its day. */
+export const formatWhen = (moment: Moment) =>
+  formatMoment(moment, isToday(toDate(moment)) ? TIME : { ...DAY_OF_YEAR, ...TIME });
+
+/** "45 s", "12 min" or "1 h 5 min". */
+export function formatDuration(seconds: number) {
+  if (seconds < MINUTE) return i18n.t('units.seconds', { count: Math.max(0, Math.floor(seconds)) });
+  const total = Math.round(seconds / MINUTE);
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  if (hours === 0) return i18n.t('units.minutes', { count: minutes });
+  if (minutes === 0) return i18n.t('units.hours', { count: hours });
+  return i18n.t('units.hours_minutes', { hours, minutes });
+}
+
+/** "Just now", "45 s ago", "5 min ago", "3 h ago" or "2 days ago". */
+export function formatAgo(moment: Moment, now: Moment = Date.now()) {
+  const seconds = differenceInSeconds(toDate(now), toDate(moment));
+  if (seconds < 30) return i18n.t('ago.now');
+  if (seconds < MINUTE) return i18n.t('ago.seconds', { count: seconds });
+  if (seconds < HOUR) return i18n.t('ago.minutes', { count: Math.floor(seconds / MINUTE) });
+  if (seconds < DAY) return i18n.t('ago.hours', { count: Math.floor(seconds / HOUR) });
+  return i18n.t('ago.days', { count: Math.floor(seconds / DAY) });
+}

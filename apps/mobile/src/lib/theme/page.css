@@ -1,0 +1,26 @@
+html {
+  color-scheme: light dark;
+  background: var(--page);
+}
+
+:root :focus-visible {
+  outline: 2px solid var(--info-ink);
+  outline-offset: 2px;
+}
+
+/* These fill their parent, which would clip a ring drawn outside them. */
+:root :is(input, textarea, [role='main'], [role='tab'], [role='link']):focus-visible {
+  outline-offset: -2px;
+}
+
+:root [role='dialog']:focus-visible {
+  outline: none;
+}
+
+@media (prefers-reduced-motion: reduce) {
+  * {
+    transition-duration: 1ms !important;
+    animation-duration: 1ms !important;
+    animation-iteration-count: 1 !important;
+  }
+}
