@@ -34,6 +34,7 @@ export const commonErrors = defineErrors('common', {
   invalid_input: 400,
   malformed_request: 400,
   file_missing: 400,
+  bad_cursor: 400,
   signed_out: 401,
   forbidden: 403,
   not_found: 404,

@@ -1,0 +1,28 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+import { SetupError } from '#platform/errors';
+
+import manifest from '../../../../package.json';
+import { addImportCommands } from './import';
+
+const program = new Command(manifest.name)
+  .description(manifest.description)
+  .version(manifest.version);
+
+program
+  .command('demo')
+  .description('try it, with local stand-ins: nothing real is sent or charged')
+  .option('--empty', 'no sample people, places or simulated technicians')
+  .option('--in-memory', 'keep the database in memory, and forget it on exit')
+  .action(async (options) => (await import('./demo')).runDemo(options));
+
+addImportCommands(program);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  if (!(error instanceof SetupError)) throw error;
+  console.error(error.message);
+  process.exit(1);
+}

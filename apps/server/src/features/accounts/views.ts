@@ -1,0 +1,15 @@
+import type { User } from '@repair/contract/accounts';
+
+import type { UserRow } from './tables';
+
+/** For the account's owner only: it has their number. */
+export const ownView = (row: UserRow): User => ({
+  id: row.id,
+  role: row.role,
+  displayName: row.display_name,
+  phone: row.phone ?? '',
+  smsOptIn: row.sms_opt_in,
+  pushOptIn: row.push_opt_in,
+  address: row.address,
+  onboarded: row.onboarded,
+});

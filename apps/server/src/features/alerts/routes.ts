@@ -1,0 +1,3 @@
+import type { Feature } from '#platform/registry';
+
+export const alerts: Feature = () => undefined;

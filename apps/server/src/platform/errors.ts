@@ -1,0 +1,53 @@
+import { commonErrors, type ErrorBody, type ErrorKind } from '@repair/contract/errors';
+import { describeIssue } from '@repair/contract/validation';
+import type { z } from 'zod';
+
+import { translate } from './texts';
+
+interface RefusalDetails {
+  /** Fills the blanks of the error's sentence. */
+  values?: Record<string, unknown>;
+  field?: string;
+  suggestions?: string[];
+  retryAfterSeconds?: number;
+}
+
+/** An expected "no", told to the caller and kept out of the error log. */
+export class Refusal extends Error {
+  constructor(
+    readonly kind: ErrorKind,
+    readonly details: RefusalDetails = {},
+  ) {
+    super(translate(kind.messageKey, details.values));
+  }
+
+  toBody(): ErrorBody {
+    const { field, suggestions } = this.details;
+    return { error: { code: this.kind.code, message: this.message, field, suggestions } };
+  }
+}
+
+/** A fault in how a command was set up, printed without a stack trace. */
+export class SetupError extends Error {}
+
+/** What is not there and what is not yours look the same. */
+export function found<Row>(row: Row | undefined | null): Row {
+  if (row == null) throw new Refusal(commonErrors.not_found);
+  return row;
+}
+
+export function checkInput<Schema extends z.ZodType>(
+  schema: Schema,
+  input: unknown,
+): z.output<Schema> {
+  const result = schema.safeParse(input, { reportInput: true });
+  if (result.success) return result.data;
+  const [issue] = result.error.issues;
+  if (!issue?.path.length) throw new Refusal(commonErrors.malformed_request);
+  const { key, values } = describeIssue(issue);
+  const field = issue.path.join('.');
+  throw new Refusal(commonErrors.invalid_input, {
+    field,
+    values: { field, problem: translate(key, values) },
+  });
+}

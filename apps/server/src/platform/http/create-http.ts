@@ -1,0 +1,56 @@
+import helmet from '@fastify/helmet';
+import multipart from '@fastify/multipart';
+import websocket from '@fastify/websocket';
+import { commonErrors } from '@repair/contract/errors';
+import { MAX_UPLOAD_BYTES } from '@repair/contract/fields';
+import { MAX_FRAME_BYTES } from '@repair/contract/socket';
+import fastify, { type FastifyInstance } from 'fastify';
+
+import type { Context } from '../context';
+import { Refusal } from '../errors';
+import { sendRefusal, toRefusal } from './refusals';
+
+const MAX_BODY_BYTES = 256 * 1024;
+// Long enough for a photo on one bar of signal.
+const REQUEST_TIMEOUT_MS = 5 * 60_000;
+
+function acceptBodies(http: FastifyInstance) {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  const asText = { parseAs: 'string' } as const;
+  http.removeAllContentTypeParsers();
+  // Many clients name a content type even when they send no body.
+  http.addContentTypeParser<string>('application/json', asText, (request, body, done) =>
+    body ? void parseJson(request, body, done) : done(null),
+  );
+  http.addContentTypeParser<string>(
+    'application/x-www-form-urlencoded',
+    asText,
+    (_request, body, done) => done(null, Object.fromEntries(new URLSearchParams(body))),
+  );
+}
+
+export async function createHttp({ settings, log }: Context) {
+  const http = fastify({
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: settings.trustProxy,
+    frameworkErrors: (error, _request, reply) => void sendRefusal(reply, toRefusal(error, log)),
+  });
+  acceptBodies(http);
+  await http.register(helmet, {
+    contentSecurityPolicy: false,
+    strictTransportSecurity: settings.publicUrl?.startsWith('https:') ?? false,
+    // Browsers complain of these two on plain HTTP, which is how a phone reaches the demo.
+    crossOriginOpenerPolicy: false,
+    originAgentCluster: false,
+  });
+  await http.register(multipart, {
+    limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
+  });
+  await http.register(websocket, { options: { maxPayload: MAX_FRAME_BYTES } });
+  http.setErrorHandler((error, _request, reply) => sendRefusal(reply, toRefusal(error, log)));
+  http.setNotFoundHandler((_request, reply) =>
+    sendRefusal(reply, new Refusal(commonErrors.not_found)),
+  );
+  return http;
+}

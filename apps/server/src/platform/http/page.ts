@@ -1,0 +1,37 @@
+import type { FastifyReply } from 'fastify';
+
+import { Html, html } from '../html';
+import { translate } from '../texts';
+
+export interface Page {
+  title: string;
+  body: Html;
+  /** This page's own CSS, which may use the variables below. */
+  styles?: string;
+  head?: Html;
+  demo?: boolean;
+}
+
+const BASE_STYLES = `
+:root{color-scheme:light dark;--page:#f9fafb;--card:#fff;--text:#18181b;--muted:#525252;--line:#d4d4d8;--danger:#b91c1c;--danger-wash:#fef1f1;--success:#166534;--success-wash:#edfcf2;--warning:#92400e;--warning-wash:#fff4eb}
+@media screen and (prefers-color-scheme:dark){:root{--page:#101828;--card:#1e2939;--text:#f5f5f5;--muted:#c4c9d1;--line:#475569;--danger:#fca5a5;--danger-wash:#422b2b;--success:#86efac;--success-wash:#1c2b21;--warning:#fecdaa;--warning-wash:#412f23}}
+*{box-sizing:border-box}
+body{margin:0 auto;max-width:40rem;padding:1rem;background:var(--page);color:var(--text);font:1.125rem/1.4 system-ui,sans-serif;overflow-wrap:anywhere}
+h1{font-size:1.75rem;line-height:1.2;margin:.5rem 0}
+.demo{margin:0 0 .75rem;color:var(--muted);font-size:.875rem}`;
+
+const PAGE_HEADERS = {
+  'cache-control': 'no-store',
+  'x-robots-tag': 'noindex, nofollow',
+  'content-security-policy':
+    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'self'",
+};
+
+/** A whole document in one request: no script, font or image to fetch. */
+export const renderPage = ({ title, body, styles = '', head, demo }: Page) =>
+  // prettier-ignore
+  html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${new Html(BASE_STYLES + styles)}</style>${head}</head><body><main>${demo && html`<p class="demo">${translate('common:demo_notice')}</p>`}${body}</main></body></html>`
+    .markup;
+
+export const sendPage = (reply: FastifyReply, page: Page) =>
+  reply.headers(PAGE_HEADERS).type('text/html; charset=utf-8').send(renderPage(page));

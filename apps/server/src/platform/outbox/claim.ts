@@ -1,0 +1,40 @@
+import type { Device } from '@repair/contract/accounts';
+import { type Selectable, sql } from 'kysely';
+
+import { addSeconds } from '../clock';
+import type { Context } from '../context';
+import type { OutboxTable } from '../database/tables';
+
+/** A row whose process died while sending it is tried again after this long. */
+const LEASE_SECONDS = 20;
+
+export type Lane = Pick<OutboxTable, 'channel' | 'priority'>;
+export type Claimed = Selectable<OutboxTable> & { devices: Device[]; push_opt_in: boolean | null };
+
+/** Takes only each recipient's oldest row in the lane, so that their notices keep their order. */
+export async function claim({ db, clock }: Context, lane: Lane, limit: number) {
+  const now = clock.now();
+  const { rows } = await sql<Claimed>`
+    update outbox
+    set next_attempt_at = ${addSeconds(now, LEASE_SECONDS)}, attempts = attempts + 1, sending = true
+    where id = any(array(
+      select id from outbox waiting
+      where settled_at is null and channel = ${lane.channel} and priority = ${lane.priority}
+        and next_attempt_at <= ${now}
+        and id = (
+          select id from outbox oldest
+          where settled_at is null and recipient = waiting.recipient
+            and channel = waiting.channel and priority = waiting.priority
+          order by recipient, channel, priority, id limit 1
+        )
+      order by id limit ${limit}
+      for update skip locked
+    ))
+    returning *,
+      (select push_opt_in from users where id = outbox.user_id),
+      (
+        select coalesce(json_agg(json_build_object('pushToken', push_token, 'platform', platform)), '[]')
+        from devices where user_id = outbox.user_id
+      ) as devices`.execute(db);
+  return rows.sort((one, other) => one.id - other.id);
+}

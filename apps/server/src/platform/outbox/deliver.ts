@@ -1,0 +1,59 @@
+import type { SendResult } from '#providers/notifier';
+
+import { addSeconds } from '../clock';
+import type { Context } from '../context';
+import { translate } from '../texts';
+import type { Claimed } from './claim';
+
+const SEND_TIMEOUT_MS = 10_000;
+const RETRY_AFTER_SECONDS = [1, 3, 10, 30, 60, 120, 300];
+
+export interface Attempt {
+  row: Claimed;
+  state: SendResult;
+  reason?: 'expired' | 'push_off' | 'refused' | 'unreachable';
+  retryAt?: Date;
+}
+
+function send({ providers: { notifier }, settings }: Context, row: Claimed) {
+  const values = { emergency: settings.emergencyNumber, ...row.params };
+  const text = (...parts: string[]) =>
+    translate(
+      parts.map((part) => `${row.message}.${part}`),
+      values,
+    );
+  if (row.channel === 'sms') return notifier.sendSms(row.recipient, text('sms', 'body'));
+  return notifier.sendPush(row.recipient, text('title'), text('body'), {
+    id: row.notice_id,
+    devices: row.devices,
+    link: row.link,
+    channel: row.notice_channel,
+    expiresAt: row.expires_at,
+  });
+}
+
+const withinTimeout = <Result>(pending: Promise<Result>) =>
+  new Promise<Result>((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Error('no answer')), SEND_TIMEOUT_MS);
+    pending.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+
+export async function deliver(context: Context, row: Claimed): Promise<Attempt> {
+  if (row.expires_at && row.expires_at <= context.clock.now())
+    return { row, state: 'failed', reason: 'expired' };
+  if (row.channel === 'push' && !row.push_opt_in)
+    return { row, state: 'failed', reason: 'push_off' };
+  try {
+    const state = await withinTimeout(send(context, row));
+    return state === 'sent' || state === 'queued'
+      ? { row, state }
+      : { row, state: 'failed', reason: 'refused' };
+  } catch (err) {
+    context.log.warn({ err, channel: row.channel }, 'notifier unreachable');
+    // With a text to fall back on, waiting for the push would only lose time.
+    const wait = row.sms_fallback ? undefined : RETRY_AFTER_SECONDS[row.attempts - 1];
+    return wait === undefined
+      ? { row, state: 'failed', reason: 'unreachable' }
+      : { row, state: 'queued', retryAt: addSeconds(context.clock.now(), wait) };
+  }
+}

@@ -1,0 +1,9 @@
+import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+
+/** Reads a number as people type it: any punctuation, with or without a country code or 00. */
+export function parsePhone(typed: string, country: CountryCode) {
+  const cleaned = typed.normalize('NFKC').replace(/\p{Cf}/gu, '');
+  return [cleaned, cleaned.replace(/^\s*00/, '+')]
+    .map((candidate) => parsePhoneNumberFromString(candidate, country))
+    .find((phone) => phone?.isValid());
+}

@@ -1,0 +1,107 @@
+import { commonErrors } from '@repair/contract/errors';
+import type { Route } from '@repair/contract/route';
+import { type ClientFrame, clientFrame, SIGNED_OUT_CLOSE_CODE } from '@repair/contract/socket';
+import type { RawData, WebSocket } from 'ws';
+
+import type { Authenticate, Caller, Context } from '../context';
+import { checkInput, Refusal } from '../errors';
+import { admit } from '../http/access';
+import { toRefusal } from '../http/refusals';
+import { sendFrame, trackConnections } from './connections';
+
+const SIGN_IN_WITHIN_MS = 10_000;
+const PING_EVERY_MS = 30_000;
+const MAX_WAITING_FRAMES = 1000;
+const POLICY_CLOSE_CODE = 1008;
+
+type FrameOf<Type extends ClientFrame['type']> = Extract<ClientFrame, { type: Type }>;
+type FrameHandler<Frame> = (caller: Caller, frame: Frame) => Promise<unknown>;
+
+export type Sockets = ReturnType<typeof createSockets>;
+
+function parseFrame(data: RawData): ClientFrame {
+  let json: unknown;
+  try {
+    json = JSON.parse(data.toString());
+  } catch {
+    throw new Refusal(commonErrors.malformed_request);
+  }
+  return checkInput(clientFrame, json);
+}
+
+function dropWhenSilent(socket: WebSocket) {
+  let answered = true;
+  const timer = setInterval(() => {
+    if (answered) socket.ping();
+    else socket.terminate();
+    answered = false;
+  }, PING_EVERY_MS);
+  socket.on('pong', () => (answered = true));
+  socket.once('close', () => clearInterval(timer));
+}
+
+export function createSockets(context: Context, authenticate: Authenticate) {
+  const addConnection = trackConnections(context.bus);
+  const handlers = new Map<string, { access: Route['access']; handle: FrameHandler<never> }>();
+
+  function onFrame<Type extends ClientFrame['type']>(
+    type: Type,
+    access: Route['access'],
+    handle: FrameHandler<FrameOf<Type>>,
+  ) {
+    handlers.set(type, { access, handle });
+  }
+
+  function accept(socket: WebSocket) {
+    const signInTimer = setTimeout(() => socket.terminate(), SIGN_IN_WITHIN_MS);
+    let token: string | undefined;
+    let queue = Promise.resolve();
+    let waiting = 0;
+
+    async function handle(frame: ClientFrame) {
+      if (frame.type === 'auth' && token === undefined) {
+        const caller = admit('signed_in', await authenticate(frame.token));
+        if (socket.readyState !== socket.OPEN) return;
+        token = frame.token;
+        clearTimeout(signInTimer);
+        addConnection(socket, caller);
+        return sendFrame(socket, { type: 'ready' });
+      }
+      // Looked up for every frame, since a role can change and a session can end.
+      const caller = admit(
+        'signed_in',
+        token === undefined ? undefined : await authenticate(token),
+      );
+      if (frame.type === 'ping') return sendFrame(socket, { type: 'pong' });
+      const handler = handlers.get(frame.type);
+      if (!handler) throw new Refusal(commonErrors.malformed_request);
+      await handler.handle(admit(handler.access, caller), frame as never);
+    }
+
+    async function receive(data: RawData) {
+      let frame: ClientFrame | undefined;
+      try {
+        await handle((frame = parseFrame(data)));
+      } catch (error) {
+        const { kind, message } = toRefusal(error, context.log);
+        const id = frame && 'id' in frame ? frame.id : undefined;
+        sendFrame(socket, { type: 'error', code: kind.code, message, id });
+        if (kind === commonErrors.signed_out) socket.close(SIGNED_OUT_CLOSE_CODE);
+      }
+      waiting--;
+    }
+
+    // One at a time, so that a socket's messages keep their order.
+    socket.on('message', (data) => {
+      if (++waiting > MAX_WAITING_FRAMES) socket.close(POLICY_CLOSE_CODE);
+      else queue = queue.then(() => receive(data));
+    });
+    socket.once('close', () => clearTimeout(signInTimer));
+    dropWhenSilent(socket);
+  }
+
+  onFrame('notice.ack', 'signed_in', async (caller, { id }) =>
+    context.bus.publish('notice_seen', { id, userId: caller.id }),
+  );
+  return { accept, onFrame };
+}

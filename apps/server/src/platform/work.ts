@@ -1,0 +1,54 @@
+import type { ServerFrame } from '@repair/contract/socket';
+import pg from 'pg';
+
+import type { Context } from './context';
+import { type Notice, queueNotices } from './outbox/queue';
+
+const DEADLOCK = '40P01';
+const MAX_TRIES = 3;
+
+/** One transaction, with the side effects that must happen only if it commits. */
+export interface Work extends Context {
+  now: Date;
+  /** Queues a push or SMS in this transaction. */
+  notify(notice: Notice): void;
+  /** Sends a socket frame after the commit, to a user id or to `support`. */
+  publish(to: string, frame: ServerFrame): void;
+  afterCommit(effect: () => void): void;
+}
+
+/** `job` may run twice, so it keeps its effects in `work` and makes no network call. */
+export async function transact<Result>(
+  context: Context,
+  job: (work: Work) => Promise<Result>,
+): Promise<Result> {
+  for (let tries = 1; ; tries++) {
+    try {
+      return await runOnce(context, job);
+    } catch (error) {
+      const deadlocked = error instanceof pg.DatabaseError && error.code === DEADLOCK;
+      if (!deadlocked || tries === MAX_TRIES) throw error;
+    }
+  }
+}
+
+async function runOnce<Result>(context: Context, job: (work: Work) => Promise<Result>) {
+  const notices: Notice[] = [];
+  const effects: (() => void)[] = [];
+  const result = await context.db.transaction().execute(async (db) => {
+    const now = context.clock.now();
+    const outcome = await job({
+      ...context,
+      db,
+      now,
+      notify: (notice) => notices.push(notice),
+      publish: (to, frame) => effects.push(() => context.bus.publish('frame', { to, frame })),
+      afterCommit: (effect) => effects.push(effect),
+    });
+    if (notices.length > 0) await queueNotices(db, now, notices);
+    return outcome;
+  });
+  for (const effect of effects) effect();
+  if (notices.length > 0) context.wakeOutbox();
+  return result;
+}

@@ -1,0 +1,132 @@
+import type { AddressInfo } from 'node:net';
+
+import { SOCKET_PATH } from '@repair/contract/socket';
+import type { Logger } from 'pino';
+
+import { accounts } from '#features/accounts/routes';
+import { createAuthenticator } from '#features/accounts/sessions';
+import { alerts } from '#features/alerts/routes';
+import { chat } from '#features/chat/routes';
+import { supportConsole } from '#features/console/routes';
+import { dispatch } from '#features/dispatch/routes';
+import { household } from '#features/household/routes';
+import { media } from '#features/media/routes';
+import { places } from '#features/places/routes';
+import { preferences } from '#features/preferences/routes';
+import { service } from '#features/service/routes';
+import { technicians } from '#features/technicians/routes';
+import type { Clock } from '#platform/clock';
+import type { Context } from '#platform/context';
+import type { Storage } from '#platform/database/open';
+import { createSweeps } from '#platform/deadlines';
+import { createHttp } from '#platform/http/create-http';
+import { createRouter } from '#platform/http/routes';
+import { serveWebApp } from '#platform/http/web-app';
+import { claimDataFor, loadSecret } from '#platform/installation';
+import { forgetLapsedWindows } from '#platform/limits';
+import { originOf } from '#platform/origin';
+import { createOutbox } from '#platform/outbox/outbox';
+import { type Bus, createLocalBus } from '#platform/realtime/bus';
+import { openPostgresBus } from '#platform/realtime/postgres-bus';
+import { createSockets } from '#platform/realtime/sockets';
+import type { Feature, Registry } from '#platform/registry';
+import type { Settings } from '#platform/settings';
+import type { Providers } from '#providers/providers';
+
+const FEATURES: Feature[] = [
+  service,
+  accounts,
+  places,
+  technicians,
+  household,
+  dispatch,
+  alerts,
+  media,
+  chat,
+  preferences,
+  supportConsole,
+];
+
+const UPKEEP_EVERY_MS = 60_000;
+
+export interface ServerOptions {
+  settings: Settings;
+  log: Logger;
+  /** Stays open after the server closes. */
+  storage: Storage;
+  clock: Clock;
+  createProviders(bus: Bus): Providers | Promise<Providers>;
+  /** The folder of the app's web build. */
+  webRoot?: string;
+  extraFeatures?: Feature[];
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>;
+
+/** Listens at once. Deadlines are swept only after `startTimers`, or on `catchUp`. */
+export async function startServer(options: ServerOptions) {
+  const { settings, log, clock, storage } = options;
+  const { db } = storage;
+  await claimDataFor(db, settings.demo ? 'demo' : 'serve');
+  const bus = settings.databaseUrl
+    ? await openPostgresBus(settings.databaseUrl, db, log)
+    : createLocalBus();
+  let url = '';
+  const context: Context = {
+    db,
+    clock,
+    bus,
+    log,
+    settings,
+    providers: await options.createProviders(bus),
+    secret: await loadSecret(db),
+    publicUrl: () => settings.publicUrl ?? url,
+    wakeOutbox: () => outbox.wake(),
+  };
+
+  const outbox = createOutbox(context);
+  const sweeps = createSweeps(context);
+  const authenticate = createAuthenticator(context);
+  const sockets = createSockets(context, authenticate);
+  const http = await createHttp(context);
+  http.get(SOCKET_PATH, { websocket: true }, sockets.accept);
+  if (options.webRoot) await serveWebApp(http, options.webRoot);
+
+  const registry: Registry = {
+    context,
+    outbox,
+    route: createRouter(http, context, authenticate),
+    sweep: sweeps.add,
+    onFrame: sockets.onFrame,
+    async catchUp() {
+      await sweeps.runAll();
+      await outbox.flush();
+    },
+  };
+  sweeps.add(forgetLapsedWindows);
+  for (const feature of [...FEATURES, ...(options.extraFeatures ?? [])]) await feature(registry);
+
+  await http.listen({ port: settings.port, host: settings.host });
+  url = originOf(settings.host, (http.server.address() as AddressInfo).port);
+
+  let upkeep: NodeJS.Timeout | undefined;
+  return {
+    ...registry,
+    url,
+    startTimers() {
+      sweeps.start();
+      outbox.start();
+      const maintain = () =>
+        storage.maintain?.(db).catch((err: unknown) => log.error({ err }, 'upkeep failed'));
+      upkeep = setInterval(maintain, UPKEEP_EVERY_MS);
+    },
+    /** Finishes the calls and sends under way, and takes no more. */
+    async close() {
+      clearInterval(upkeep);
+      await http.close();
+      await sweeps.stop();
+      await outbox.stop();
+      await bus.close();
+    },
+  };
+}
