@@ -1,1 +1,2 @@
+import '@/services/background';
 import 'expo-router/entry';

@@ -68,6 +68,8 @@ async function exchange(route: Route, options: AnyOptions, token: string | null)
       },
       responseType: route.output === 'file' ? 'blob' : undefined,
       signal: abort.signal,
+      // Android pauses JavaScript timers in the background; this one runs natively.
+      timeout: options.file ? 0 : TIMEOUT_MS + 1000,
       // On one bar of signal an upload may take minutes; it is given up only when it stops moving.
       onUploadProgress:
         options.file &&

@@ -9,13 +9,14 @@ import { DataProvider } from '@/components/providers/data-provider';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { ThemeFrame } from '@/components/shell/theme-frame';
 import { KeyboardProvider } from '@/components/ui/keyboard';
+import { reportCrash } from '@/lib/crash-reports';
 
 export default function RootLayout() {
   return (
     <KeyboardProvider>
       <ThemeFrame>
         <DataProvider>
-          <ErrorBoundary FallbackComponent={CrashScreen}>
+          <ErrorBoundary FallbackComponent={CrashScreen} onError={reportCrash}>
             <Stack screenOptions={{ headerShown: false, animation: 'fade' }} />
           </ErrorBoundary>
           <ToastHost />

@@ -1,5 +1,5 @@
-import { serviceRoutes } from '@repair/contract/service';
 import NetInfo from '@react-native-community/netinfo';
+import { serviceRoutes } from '@repair/contract/service';
 
 import type { Stop } from '@/lib/listeners';
 import { serverUrl } from '@/lib/server-url';

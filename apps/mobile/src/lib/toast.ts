@@ -1,4 +1,4 @@
-import { showMessage } from 'react-native-flash-message';
+import { hideMessage, showMessage } from 'react-native-flash-message';
 
 import { announce } from './announce';
 import type { Tone } from './theme/tokens';
@@ -24,3 +24,5 @@ export function showToast({ title, message, tone = 'success', onPress }: Toast) 
   });
   announce([title, message].filter(Boolean).join('. '));
 }
+
+export const hideToast = () => hideMessage();

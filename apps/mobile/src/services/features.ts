@@ -1,5 +1,8 @@
 import type { Stop } from '@/lib/listeners';
+import { shareLocationOnDuty } from '@/services/duty/share-location';
 import { keepUserCurrent, refreshOnFrames } from '@/services/live-data';
+import { keepDeviceRegistered } from '@/services/notices/register-device';
+import { showNotices } from '@/services/notices/show-notices';
 import { startSocket } from '@/services/socket';
 import { startSendingUnsent } from '@/services/unsent';
 
@@ -9,4 +12,7 @@ export const SIGNED_IN_SERVICES: (() => Stop)[] = [
   refreshOnFrames,
   keepUserCurrent,
   startSendingUnsent,
+  showNotices,
+  keepDeviceRegistered,
+  shareLocationOnDuty,
 ];

@@ -1,3 +1,4 @@
+import { startCrashReports } from '@/lib/crash-reports';
 import { onResume } from '@/lib/foreground';
 import { type Stop, stopAll } from '@/lib/listeners';
 import { watchConnection } from '@/services/connection';
@@ -12,6 +13,7 @@ const startSignedInServices = () => stopAll(...SIGNED_IN_SERVICES.map((start) =>
 
 /** Starts everything that works outside React. On return it is known who is signed in. */
 export function startApp(): Stop {
+  void startCrashReports();
   let stored = restoreSession();
   if (stored !== 'restored') useSession.setState({ status: 'signed_out' });
 

@@ -6,6 +6,7 @@ import { Detour } from '@/components/shell/detours';
 import { MenuPanel } from '@/components/shell/menu-panel';
 import { useHasSidebar } from '@/components/shell/use-has-sidebar';
 import { useLandingTab } from '@/components/shell/use-landing-tab';
+import { useNoticeLinks } from '@/hooks/use-notice-links';
 import { useSession, useUser } from '@/stores/session';
 
 export default function SignedInLayout() {
@@ -14,6 +15,7 @@ export default function SignedInLayout() {
   const [arrivedSignedOut] = useState(!user);
   const hasSidebar = useHasSidebar();
   useLandingTab();
+  useNoticeLinks();
 
   // After a deliberate sign-out, the next person does not start where the last one left.
   if (!user) return <Detour to="/sign-in" comeBack={arrivedSignedOut || expired} />;

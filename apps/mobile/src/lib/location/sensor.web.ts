@@ -32,7 +32,9 @@ export async function requestLocationPermission(): Promise<Permission> {
 export const isLocationSwitchedOn = async () => window.isSecureContext;
 
 export async function takeReading(): Promise<Reading> {
-  last = await askBrowser({ enableHighAccuracy: true, maximumAge: 0, timeout: 30_000 });
+  const { coords } = await askBrowser({ enableHighAccuracy: true, maximumAge: 0, timeout: 30_000 });
+  // A browser that has not moved dates its answer from when it first found the place.
+  last = { coords, timestamp: Date.now() };
   return last;
 }
 

@@ -20,3 +20,6 @@ export const createChannels = () =>
       sound: 'default',
     })),
   );
+
+export const toChannel = (name: unknown): NoticeChannel =>
+  CHANNELS.find(({ id }) => id === name)?.id ?? 'updates';

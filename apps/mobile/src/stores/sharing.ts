@@ -1,0 +1,24 @@
+import { create } from 'zustand';
+
+import type { NoFixReason } from '@/lib/location/locate';
+
+export type Duty = 'on_job' | 'waiting' | 'off';
+
+interface SharingState {
+  /** Null until the server has said, as when the phone starts the app only to report a position. */
+  duty: Duty | null;
+  /** Why the latest try gave no position. */
+  problem: NoFixReason | null;
+  /** When the last position that the server took was measured, by this device's clock. */
+  lastFixAt: number | null;
+  /** False in a browser, and where the phone refused: sharing then needs the app open. */
+  worksInBackground: boolean;
+}
+
+/** How the sharing of a technician's position is going. */
+export const useSharing = create<SharingState>(() => ({
+  duty: null,
+  problem: null,
+  lastFixAt: null,
+  worksInBackground: false,
+}));
