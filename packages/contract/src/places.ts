@@ -20,7 +20,9 @@ export type Eta = z.infer<typeof eta>;
 export const placeErrors = defineErrors('places', {
   address_not_found: 422,
   address_ambiguous: 422,
+  house_number_needed: 422,
   postcode_needed: 422,
+  postcode_unknown: 422,
 });
 
 export const placeRoutes = defineRoutes({

@@ -1,3 +1,22 @@
+import { placeRoutes } from '@repair/contract/places';
+
+import { type Budget, spend } from '#platform/limits';
 import type { Feature } from '#platform/registry';
 
-export const places: Feature = () => undefined;
+import { estimateEta } from './eta';
+import { geocode } from './geocode';
+
+const GEOCODES: Budget = { name: 'geocode', limit: 10_000, windowSeconds: 600 };
+const ETAS: Budget = { name: 'eta', limit: 10_000, windowSeconds: 600 };
+
+export const places: Feature = ({ context, route }) => {
+  route(placeRoutes.geocode, async ({ caller, body }) => {
+    await spend(context, GEOCODES, caller.id);
+    return geocode(context, body.address);
+  });
+
+  route(placeRoutes.eta, async ({ caller, body }) => {
+    await spend(context, ETAS, caller.id);
+    return estimateEta(context, body.from, body.to);
+  });
+};
