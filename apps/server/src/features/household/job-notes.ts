@@ -1,0 +1,40 @@
+import { distanceMetres, type Point } from '@repair/contract/geo';
+import { AT_HOME_METRES, type HomeNotes } from '@repair/contract/requests';
+
+import type { Context } from '#platform/context';
+
+import type { HouseholdRow } from './tables';
+
+const isAt = ({ lat, lng }: Pick<HouseholdRow, 'lat' | 'lng'>, point: Point) =>
+  lat !== null && lng !== null && distanceMetres({ lat, lng }, point) <= AT_HOME_METRES;
+
+/** The owner's household, if `point` is where it is saved. */
+export async function findHomeId({ db }: Context, ownerId: string, point: Point) {
+  const home = await db
+    .selectFrom('households')
+    .select(['id', 'lat', 'lng'])
+    .where('owner_id', '=', ownerId)
+    .executeTakeFirst();
+  return home && isAt(home, point) ? home.id : undefined;
+}
+
+interface JobAtHome {
+  householdId: string;
+  point: Point;
+  withAccessNote: boolean;
+}
+
+/** What a technician may know. Null if the household has moved since the request was made. */
+export async function homeNotesForJob(
+  { db }: Context,
+  { householdId, point, withAccessNote }: JobAtHome,
+): Promise<HomeNotes | null> {
+  const home = await db
+    .selectFrom('households')
+    .select(['lat', 'lng', 'hazards', 'pets', 'shutoffs', 'access_note'])
+    .where('id', '=', householdId)
+    .executeTakeFirst();
+  if (!home || !isAt(home, point)) return null;
+  const { hazards, pets, shutoffs } = home;
+  return { hazards, pets, shutoffs, ...(withAccessNote && { accessNote: home.access_note }) };
+}
