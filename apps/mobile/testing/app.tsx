@@ -10,6 +10,7 @@ import { getMockContext } from 'expo-router/build/testing-library/mock-config';
 
 import { DataProvider } from '@/components/providers/data-provider';
 import { signIn, suspendSession } from '@/services/session';
+import { onReconnect } from '@/services/socket';
 
 import { setAppState } from './app-state';
 import { serverAddress } from './fakes/expo-constants';
@@ -57,6 +58,12 @@ export function openServices({ as = undefined, children = null } = {}) {
 
 /** Closes the app, leaving only what is on the phone's disk. Opening it again is a cold start. */
 export const closeApp = () => screen.unmount();
+
+/** Waits for the socket's next connection. Call it straight after opening the app. */
+export const socketReady = () =>
+  new Promise((resolve) => {
+    const stop = onReconnect(() => resolve(stop()));
+  });
 
 export const currentPath = () => store.getRouteInfo().pathname;
 

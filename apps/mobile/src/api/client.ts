@@ -117,7 +117,7 @@ export async function call<R extends Route>(
   if (asCurrentSession && token !== useSession.getState().token) throw new ApiError('cancelled');
 
   const failure = findFailure(route, reply);
-  if (!failure || failure.kind === 'refused') setOnline(true);
+  if (!failure || (failure.status ?? Infinity) < 500) setOnline(true);
   else if (failure.kind !== 'cancelled') recheckConnection();
 
   if (asCurrentSession && failure?.status === 401 && failure.code) reportTokenRejected();

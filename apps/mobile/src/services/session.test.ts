@@ -4,7 +4,14 @@ import { requestRoutes } from '@repair/contract/requests';
 import { supportRoutes } from '@repair/contract/support';
 import { technicianRoutes } from '@repair/contract/technicians';
 import { north, PDF } from '@repair/server/testing/world';
-import { closeApp, network, openServices, returnToApp, setUpServer } from '@testing/app';
+import {
+  closeApp,
+  network,
+  openServices,
+  returnToApp,
+  setUpServer,
+  socketReady,
+} from '@testing/app';
 import { fakeNetInfo } from '@testing/fakes/@react-native-community/netinfo';
 import { fakeFiles } from '@testing/fakes/expo-file-system';
 import { fakePush } from '@testing/fakes/expo-notifications';
@@ -84,6 +91,22 @@ describe('calls', () => {
     signIn(next);
     expect(await late).toMatchObject({ kind: 'cancelled' });
     expect(useSession.getState().user.id).toBe(next.id);
+  });
+
+  test('a slow call gives up at 15 s, and a socket that does not answer a ping is replaced', async () => {
+    openServices({ as: await world.person() });
+    await socketReady();
+    const sockets = network.calls('GET /socket').length;
+
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    const slow = failureOf(call(accountRoutes.me));
+    returnToApp();
+    jest.advanceTimersByTime(15_000);
+    jest.useRealTimers();
+
+    expect(await slow).toMatchObject({ kind: 'timed_out' });
+    await waitFor(() => expect(network.calls('GET /socket')).toHaveLength(sockets + 1));
+    expect(status()).toBe('signed_in');
   });
 
   test('a socket that broke unnoticed reconnects, and what was missed is fetched', async () => {

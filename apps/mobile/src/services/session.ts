@@ -5,7 +5,7 @@ import { queryClient } from '@/api/query-client';
 import { eraseSavedQueries, loadSavedQueries } from '@/api/saved-queries';
 import { type Stop, stopAll } from '@/lib/listeners';
 import { accountStorage } from '@/lib/storage/account-storage';
-import { readSecret, writeSecret } from '@/lib/storage/backends';
+import { asksToKeepSignIn, readSecret, writeSecret } from '@/lib/storage/backends';
 import { releaseAllFiles } from '@/lib/storage/kept-files';
 import { endOnServer } from '@/services/ended-sessions';
 import { useSession } from '@/stores/session';
@@ -57,6 +57,8 @@ function forgetSavedSession(token: string, keep: boolean) {
 /** `keep` is a browser's "Keep me signed in"; a phone ignores it. */
 export function signIn(session: Session, { keep = false } = {}) {
   signOut();
+  // A session that is still stored belongs to another tab, and so does its data.
+  if (asksToKeepSignIn && !readSecret(SECRET_KEY)) accountStorage.gatherLeftovers(keep);
   const saved = { token: session.token, user: session.user, keep };
   writeSecret(SECRET_KEY, saved, keep);
   open(saved);

@@ -1,5 +1,5 @@
 import { createListeners } from '@/lib/listeners';
-import { openVault } from '@/lib/storage/backends';
+import { moveIntoVault, openVault } from '@/lib/storage/backends';
 import { type KeyValueStore, parseStored } from '@/lib/storage/key-value';
 
 /** Raise it when a stored shape changes: what an older app stored is then dropped. */
@@ -25,6 +25,9 @@ export const accountStorage = {
     opened = { vault, prefix };
     switches.emit();
   },
+
+  /** Gathers what an expired sign-in left, for `open` to hand back to its owner or erase. */
+  gatherLeftovers: (keep: boolean) => moveIntoVault(ANY_ACCOUNT, keep),
 
   close() {
     opened = null;

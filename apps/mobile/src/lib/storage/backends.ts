@@ -42,3 +42,6 @@ export const openVault: (keep: boolean) => KeyValueStore = () => {
   const encryptionKey = readSecret<string>(VAULT_KEY) ?? createVaultKey();
   return asKeyValueStore(createMMKV({ id: VAULT_ID, encryptionKey, encryptionType: 'AES-256' }));
 };
+
+/** A phone has only the one vault, so there is nothing to move. */
+export const moveIntoVault: (keyPrefix: string, keep: boolean) => void = () => undefined;

@@ -22,3 +22,12 @@ export function writeSecret(key: string, value: unknown, keep: boolean) {
   if (value === null) openVault(keep).removeItem(key);
   else openVault(keep).setItem(key, JSON.stringify(value));
 }
+
+/** Takes over what was stored under the other answer to "Keep me signed in". */
+export function moveIntoVault(keyPrefix: string, keep: boolean) {
+  const other = openVault(!keep);
+  for (const key of other.keys().filter((name) => name.startsWith(keyPrefix))) {
+    openVault(keep).setItem(key, other.getItem(key) ?? 'null');
+    other.removeItem(key);
+  }
+}
