@@ -82,7 +82,6 @@ test('a newcomer follows a link, signs in by text, refuses location and arrives'
   await test.step('a session ended elsewhere returns to sign-in', async () => {
     const otherDevice = await world.person({ phone: PHONE });
     await otherDevice.call(accountRoutes.signOutOthers);
-    await page.reload();
     await expect(visibleText(page, 'You were signed out')).toBeVisible();
     await expect(page).toHaveURL(/\/app\/sign-in\?next=%2Fsettings$/);
   });
@@ -129,6 +128,7 @@ test('settings, the menu and signing out, on a phone and at a desk', async ({ wo
   });
 
   await test.step('the drawer becomes a sidebar', async () => {
+    await page.goto('/app/settings');
     await button(page, 'Menu').click();
     await expectAccessible(page, 'menu');
     await button(sheet(page, 'Menu'), 'Settings').click();

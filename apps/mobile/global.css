@@ -8,4 +8,9 @@
 @theme {
   /* Pixels, so that a larger text size grows the text and leaves it the room. */
   --spacing: 4px;
+  --radius-md: 6px;
+  --radius-lg: 8px;
+  --radius-xl: 12px;
+  --radius-2xl: 16px;
+  --radius-3xl: 24px;
 }

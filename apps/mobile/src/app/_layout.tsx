@@ -9,9 +9,11 @@ import { DataProvider } from '@/components/providers/data-provider';
 import { CrashScreen } from '@/components/shell/crash-screen';
 import { ThemeFrame } from '@/components/shell/theme-frame';
 import { KeyboardProvider } from '@/components/ui/keyboard';
+import { useOfflineAnnouncement } from '@/hooks/use-offline-announcement';
 import { reportCrash } from '@/lib/crash-reports';
 
 export default function RootLayout() {
+  useOfflineAnnouncement();
   return (
     <KeyboardProvider>
       <ThemeFrame>

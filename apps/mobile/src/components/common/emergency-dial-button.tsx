@@ -1,15 +1,19 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import Phone from 'lucide-react-native/icons/phone';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useService } from '@/api/service';
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
+import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 import { openDialer } from '@/lib/dialer';
 
 interface EmergencyDialButtonProps extends Pick<ButtonProps, 'variant' | 'className'> {
-  /** For a header: the icon and the number alone. */
+  /** A pill, for a header or a banner. */
   compact?: boolean;
 }
 
@@ -18,21 +22,38 @@ export function EmergencyDialButton({ compact, variant, className }: EmergencyDi
   const number = useService().emergencyNumber;
   const [numberShown, setNumberShown] = useState(false);
   const name = t('emergency.call', { number });
+  const isSolid = variant === 'solid';
+  const ink = isSolid ? 'on-fill' : 'danger';
 
   const dial = async () => setNumberShown(!(await openDialer(number)));
 
   return (
     <>
-      <Button
-        label={compact ? number : name}
-        accessibilityLabel={name}
-        icon={Phone}
-        tone="danger"
-        variant={variant ?? (compact ? 'soft' : 'outline')}
-        size={compact ? 'md' : 'lg'}
-        onPress={dial}
-        className={compact ? 'rounded-full py-0' : className}
-      />
+      {compact ? (
+        <Tappable label={name} onPress={dial} className={cn('min-h-14 justify-center', className)}>
+          <View
+            className={cn(
+              'min-h-10 flex-row items-center gap-1.5 rounded-full px-3.5',
+              isSolid ? 'bg-danger' : 'bg-danger-wash',
+            )}
+          >
+            <Icon as={Phone} size={18} tone={ink} />
+            <Text capped tone={ink} className="font-bold">
+              {isSolid ? name : number}
+            </Text>
+          </View>
+        </Tappable>
+      ) : (
+        <Button
+          label={name}
+          icon={Phone}
+          tone="danger"
+          variant={variant ?? 'outline'}
+          size="lg"
+          onPress={dial}
+          className={className}
+        />
+      )}
       <Sheet open={numberShown} onClose={() => setNumberShown(false)} title={t('emergency.title')}>
         <Text selectable tone="danger" className="text-center text-7xl font-bold">
           {number}

@@ -3,26 +3,31 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { useService } from '@/api/service';
+import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/stores/connection';
 
-import { Banner } from './banner';
 import { EmergencyDialButton } from './emergency-dial-button';
 
 export function OfflineBanner() {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
-    <Banner
-      urgent
+    <View
       testID="offline-banner"
-      tone="warning"
-      icon={WifiOff}
-      title={t('offline.title')}
-      message={t('offline.message')}
-      action={<EmergencyDialButton variant="solid" />}
-      className="rounded-none border-b border-line px-4 py-2"
-    />
+      className="flex-row items-center gap-3 border-b border-line bg-warning-wash px-4 py-1"
+    >
+      <Icon as={WifiOff} tone="warning" />
+      <View className="flex-1">
+        <Text capped variant="label" tone="warning">
+          {t('offline.title')}
+        </Text>
+        <Text capped variant="caption" tone="body">
+          {t('offline.message')}
+        </Text>
+      </View>
+      <EmergencyDialButton compact variant="solid" />
+    </View>
   );
 }
 
@@ -30,13 +35,8 @@ export function DemoNotice() {
   const { t } = useTranslation();
   if (!useService().demo) return null;
   return (
-    <View className="bg-primary-wash px-4 py-0.5">
-      <Text
-        variant="caption"
-        tone="primary"
-        maxFontSizeMultiplier={1.2}
-        className="text-center font-medium web:text-[12px]"
-      >
+    <View className="bg-primary-wash px-2 py-0.5">
+      <Text capped variant="caption" tone="primary" className="text-center font-medium">
         {t('demo_notice')}
       </Text>
     </View>

@@ -33,7 +33,7 @@ export function ScreenHeader({ title, subtitle, backTo, onBack, actions }: Scree
   const back = onBack === undefined && !shell ? () => goBack(backTo) : onBack;
 
   return (
-    <View className="min-h-14 flex-row items-center gap-1 border-b border-line bg-card px-1 py-1">
+    <View className="min-h-14 flex-row items-center gap-1 border-b border-line bg-card px-1">
       {back ? (
         <IconButton icon={ArrowLeft} label={t('actions.back')} onPress={back} />
       ) : shell?.openMenu ? (
@@ -41,17 +41,12 @@ export function ScreenHeader({ title, subtitle, backTo, onBack, actions }: Scree
       ) : (
         <View className="w-2" />
       )}
-      <View className="flex-1">
-        <Heading
-          level={1}
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-          className="web:text-[min(1.125rem,25px)]"
-        >
+      <View className="flex-1 py-1">
+        <Heading level={1} numberOfLines={2} capped>
           {title}
         </Heading>
         {subtitle ? (
-          <Text variant="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          <Text variant="caption" numberOfLines={1} capped>
             {subtitle}
           </Text>
         ) : null}

@@ -10,7 +10,7 @@ import { TONES } from '@/lib/theme/tokens';
 
 import { toneIcons } from './tone-icons';
 
-const BELOW_HEADER = 64;
+const BELOW_HEADER = 84;
 
 /** The library hands over its tap handlers among its own styling props. */
 const handlersOf = (props: object): ViewProps =>

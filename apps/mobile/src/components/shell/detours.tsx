@@ -15,7 +15,7 @@ interface DetourProps {
 
 export function Detour({ to, comeBack }: DetourProps) {
   // The address changes as the redirect happens; the first one is the one to keep.
-  const [asked] = useState(useUnstableGlobalHref());
+  const [asked] = useState(useUnstableGlobalHref().replace(process.env.EXPO_BASE_URL ?? '', ''));
   const params = comeBack && OWN_PATH.test(asked) ? { next: asked } : {};
   return <Redirect href={{ pathname: to, params }} />;
 }

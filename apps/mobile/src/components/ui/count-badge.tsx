@@ -25,7 +25,7 @@ export function CountBadge({ count, tone = 'danger', className }: CountBadgeProp
         className,
       )}
     >
-      <Text variant="caption" tone="on-fill" className="font-bold" maxFontSizeMultiplier={1.3}>
+      <Text variant="caption" tone="on-fill" className="font-bold" capped>
         {count > LARGEST_SHOWN ? `${LARGEST_SHOWN}+` : count}
       </Text>
     </View>

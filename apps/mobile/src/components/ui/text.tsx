@@ -14,13 +14,17 @@ const variants = {
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   tone?: Ink;
+  /** For text that never scrolls away: it grows less, to leave room for the rest. */
+  capped?: boolean;
 }
 
-export function Text({ variant = 'body', tone, className, ...props }: TextProps) {
+export function Text({ variant = 'body', tone, capped, className, ...props }: TextProps) {
   const look = variants[variant];
+  const ink = inks[tone ?? look.tone];
   return (
     <NativeText
-      className={cn(look.className, inks[tone ?? look.tone].className, className)}
+      maxFontSizeMultiplier={capped ? 1.3 : undefined}
+      className={cn(look.className, ink.className, capped && 'capped-text', className)}
       {...props}
     />
   );

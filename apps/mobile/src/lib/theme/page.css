@@ -3,6 +3,14 @@ html {
   background: var(--page);
 }
 
+/* The browser's `maxFontSizeMultiplier`. */
+.capped-text {
+  --text-xs: min(0.75rem, 15px);
+  --text-sm: min(0.875rem, 18px);
+  --text-base: min(1rem, 21px);
+  --text-lg: min(1.125rem, 23px);
+}
+
 :root :focus-visible {
   outline: 2px solid var(--info-ink);
   outline-offset: 2px;
