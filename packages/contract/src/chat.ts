@@ -18,3 +18,6 @@ export const message = z.object({
   sentAt: instant,
 });
 export type Message = z.infer<typeof message>;
+
+/** Stands where a phone number or an e-mail address was. */
+export const HIDDEN_CONTACT = '•••';
