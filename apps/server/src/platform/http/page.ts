@@ -13,12 +13,15 @@ export interface Page {
 }
 
 const BASE_STYLES = `
-:root{color-scheme:light dark;--page:#f9fafb;--card:#fff;--text:#18181b;--muted:#525252;--line:#d4d4d8;--danger:#b91c1c;--danger-wash:#fef1f1;--success:#166534;--success-wash:#edfcf2;--warning:#92400e;--warning-wash:#fff4eb}
-@media screen and (prefers-color-scheme:dark){:root{--page:#101828;--card:#1e2939;--text:#f5f5f5;--muted:#c4c9d1;--line:#475569;--danger:#fca5a5;--danger-wash:#422b2b;--success:#86efac;--success-wash:#1c2b21;--warning:#fecdaa;--warning-wash:#412f23}}
+:root{color-scheme:light dark;--page:#f6f7f9;--card:#fff;--text:#111827;--muted:#4b5563;--line:#d5dae2;--danger:#b91c1c;--danger-wash:#fef1f1;--success:#166534;--success-wash:#edfcf2;--warning:#92400e;--warning-wash:#fff4eb}
+@media screen and (prefers-color-scheme:dark){:root{--page:#101828;--card:#1e2939;--text:#f5f5f5;--muted:#c4c9d1;--line:#475569;--danger:#fca5a5;--danger-wash:#42262d;--success:#86efac;--success-wash:#1c2b21;--warning:#fecdaa;--warning-wash:#412f23}}
 *{box-sizing:border-box}
 body{margin:0 auto;max-width:40rem;padding:1rem;background:var(--page);color:var(--text);font:1.125rem/1.4 system-ui,sans-serif;overflow-wrap:anywhere}
 h1{font-size:1.75rem;line-height:1.2;margin:.5rem 0}
-.demo{margin:0 0 .75rem;color:var(--muted);font-size:.875rem}`;
+.demo{margin:0 0 .5rem;color:var(--muted);font-size:.875rem}
+.button{display:block;width:100%;padding:1rem;border:0;border-radius:.75rem;background:#334155;color:#fff;font:inherit;font-weight:600;text-align:center;text-decoration:none}
+.button.danger{background:#dc2626}
+@media print{:root{--page:#fff;--text:#000;--muted:#333;--line:#777}body{max-width:none;padding:0}}`;
 
 const PAGE_HEADERS = {
   'cache-control': 'no-store',
