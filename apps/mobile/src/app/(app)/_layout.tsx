@@ -6,6 +6,7 @@ import { Detour } from '@/components/shell/detours';
 import { MenuPanel } from '@/components/shell/menu-panel';
 import { useHasSidebar } from '@/components/shell/use-has-sidebar';
 import { useLandingTab } from '@/components/shell/use-landing-tab';
+import { useScreensAhead } from '@/components/shell/use-screens-ahead';
 import { useNoticeLinks } from '@/hooks/use-notice-links';
 import { useSession, useUser } from '@/stores/session';
 
@@ -15,6 +16,7 @@ export default function SignedInLayout() {
   const [arrivedSignedOut] = useState(!user);
   const hasSidebar = useHasSidebar();
   useLandingTab();
+  useScreensAhead();
   useNoticeLinks();
 
   // After a deliberate sign-out, the next person does not start where the last one left.

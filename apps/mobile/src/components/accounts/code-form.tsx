@@ -51,7 +51,9 @@ export function CodeForm({ phone, onVerified }: CodeFormProps) {
           autoComplete="one-time-code"
           enterKeyHint="go"
           onSubmitEditing={submit}
-          inputClassName="text-center text-[1.5rem] font-semibold tracking-[6px]"
+          // On a phone, NativeWind throws if a text input is aligned by class or by style.
+          textAlign="center"
+          inputClassName="text-[1.5rem] font-semibold tracking-[6px] web:text-center"
         />
         <FieldError message={form.failure} />
         <Button label={t('sign_in.title')} size="lg" busy={form.busy} onPress={submit} />

@@ -1,8 +1,8 @@
 import type { User } from '@repair/contract/accounts';
+import { openSettings } from 'expo-linking';
 import Bell from 'lucide-react-native/icons/bell';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
 
 import { useUpdateMe } from '@/api/accounts';
 import { Banner, ErrorBanner } from '@/components/common/banner';
@@ -48,7 +48,7 @@ export function NotificationSection({ user }: { user: User }) {
             <Button
               label={t('accounts:permissions.notifications.allow')}
               variant="outline"
-              onPress={permission === 'blocked' ? () => Linking.openSettings() : ask}
+              onPress={permission === 'blocked' ? openSettings : ask}
             />
           }
         />

@@ -1,0 +1,22 @@
+import { ctx as screens } from 'expo-router/_ctx';
+import { useEffect } from 'react';
+
+import { useIsOnline } from '@/stores/connection';
+
+const MOST_URGENT = /requests\/new/;
+
+async function fetchScreens() {
+  const urgency = (file: string) => Number(MOST_URGENT.test(file));
+  const files = screens.keys().sort((first, second) => urgency(second) - urgency(first));
+  // One at a time, to leave a weak connection to whatever the user is doing.
+  for (const file of files) await screens(file);
+}
+
+/** A browser fetches each screen when it is first opened, which is too late once offline. */
+export function useScreensAhead() {
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    // What fails now is fetched when the connection is back.
+    if (isOnline) fetchScreens().catch(() => undefined);
+  }, [isOnline]);
+}
