@@ -3,6 +3,7 @@ import { shareLocationOnDuty } from '@/services/duty/share-location';
 import { keepUserCurrent, refreshOnFrames } from '@/services/live-data';
 import { keepDeviceRegistered } from '@/services/notices/register-device';
 import { showNotices } from '@/services/notices/show-notices';
+import { unsentPhotos } from '@/services/request-photos';
 import { startSocket } from '@/services/socket';
 import { startSendingUnsent } from '@/services/unsent';
 
@@ -12,6 +13,7 @@ export const SIGNED_IN_SERVICES: (() => Stop)[] = [
   refreshOnFrames,
   keepUserCurrent,
   startSendingUnsent,
+  unsentPhotos.start,
   showNotices,
   keepDeviceRegistered,
   shareLocationOnDuty,
