@@ -1,0 +1,54 @@
+import { commonErrors } from '@repair/contract/errors';
+import type { RepairRequest } from '@repair/contract/requests';
+
+import { ApiError } from '@/api/api-error';
+import { lookUpRequest, rememberRequest, submitRequest } from '@/api/requests';
+import { i18n } from '@/lib/i18n';
+import { newId } from '@/lib/ids';
+import {
+  type Draft,
+  type DraftPlace,
+  hasSameWords,
+  isSameEmergency,
+  toNewRequest,
+} from '@/lib/requests/draft';
+import { showToast } from '@/lib/toast';
+import { clearDraft, editDraft, readDraft } from '@/stores/draft';
+
+export async function sendDraft(draft: Draft, place: DraftPlace): Promise<RepairRequest> {
+  // Stored first: the app may be closed before the answer comes.
+  editDraft({ unconfirmed: true });
+  try {
+    return await submitRequest(toNewRequest(draft, place));
+  } catch (error) {
+    if (!(error instanceof ApiError)) throw error;
+    if (error.code === commonErrors.id_reused.code) {
+      // An earlier try did arrive, and the draft has been edited since.
+      const earlier = await lookUpRequest(draft.id);
+      if (earlier) return earlier;
+    } else if (error.status !== null && error.status < 500) {
+      editDraft({ unconfirmed: draft.unconfirmed });
+    }
+    throw error;
+  }
+}
+
+export function discardDraft() {
+  clearDraft();
+}
+
+/** Ends the draft that the server is now known to hold as `request`. */
+export function settleDraft(request: RepairRequest) {
+  const draft = readDraft();
+  if (draft?.id !== request.id) return;
+  rememberRequest(request);
+
+  const warn = (message: string) =>
+    showToast({ tone: 'warning', title: i18n.t('requests:send.earlier_arrived'), message });
+  if (!isSameEmergency(draft, request)) {
+    editDraft({ id: newId(), unconfirmed: false });
+    return warn(i18n.t('requests:send.other_kept'));
+  }
+  if (!hasSameWords(draft, request)) warn(i18n.t('requests:send.edits_left_out'));
+  clearDraft();
+}
