@@ -13,6 +13,7 @@ import {
   toNewRequest,
 } from '@/lib/requests/draft';
 import { showToast } from '@/lib/toast';
+import { discardPhotos, queueRequestPhotos } from '@/services/request-photos';
 import { clearDraft, editDraft, readDraft } from '@/stores/draft';
 
 export async function sendDraft(draft: Draft, place: DraftPlace): Promise<RepairRequest> {
@@ -34,21 +35,32 @@ export async function sendDraft(draft: Draft, place: DraftPlace): Promise<Repair
 }
 
 export function discardDraft() {
+  discardPhotos(readDraft()?.photos ?? []);
   clearDraft();
 }
 
-/** Ends the draft that the server is now known to hold as `request`. */
+/** One that holds words or photos stays on Home until it is discarded there. */
+export function discardDraftIfBlank() {
+  const draft = readDraft();
+  if (!draft?.description && !draft?.accessDetails && !draft?.photos.length) clearDraft();
+}
+
+const sayEarlierTryArrived = (message: string) =>
+  showToast({ tone: 'warning', title: i18n.t('requests:send.earlier_arrived'), message });
+
+/** Ends the draft that the server is now known to hold as `request`. False if already done. */
 export function settleDraft(request: RepairRequest) {
   const draft = readDraft();
-  if (draft?.id !== request.id) return;
+  if (draft?.id !== request.id) return false;
   rememberRequest(request);
 
-  const warn = (message: string) =>
-    showToast({ tone: 'warning', title: i18n.t('requests:send.earlier_arrived'), message });
-  if (!isSameEmergency(draft, request)) {
+  if (isSameEmergency(draft, request)) {
+    if (!hasSameWords(draft, request)) sayEarlierTryArrived(i18n.t('requests:send.edits_left_out'));
+    queueRequestPhotos(request.id, draft.photos);
+    clearDraft();
+  } else {
     editDraft({ id: newId(), unconfirmed: false });
-    return warn(i18n.t('requests:send.other_kept'));
+    sayEarlierTryArrived(i18n.t('requests:send.other_kept'));
   }
-  if (!hasSameWords(draft, request)) warn(i18n.t('requests:send.edits_left_out'));
-  clearDraft();
+  return true;
 }

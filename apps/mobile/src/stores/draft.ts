@@ -25,6 +25,7 @@ export const startDraft = (category: Category) =>
       accessDetails: '',
       typedAddress: null,
       shareAccessNote: false,
+      photos: [],
       unconfirmed: false,
       ...draft,
       category,

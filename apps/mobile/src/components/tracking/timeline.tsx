@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { isOpen, JOB_STATUSES, type RequestStatus } from '@repair/contract/request-status';
+import { isOpen, type RequestStatus } from '@repair/contract/request-status';
 import type { RepairRequest } from '@repair/contract/requests';
 import Check from 'lucide-react-native/icons/check';
 import { useTranslation } from 'react-i18next';
@@ -12,7 +12,7 @@ import { Heading, Text } from '@/components/ui/text';
 import { toneClasses } from '@/components/ui/tones';
 import { formatWhen } from '@/lib/format';
 
-export const MILESTONES: readonly RequestStatus[] = [...JOB_STATUSES, 'completed'];
+import { MILESTONES } from './status-progress';
 
 interface EntryProps {
   status: RequestStatus;

@@ -32,6 +32,8 @@ export interface Draft {
   chosenPlace: PlaceKind | null;
   place: DraftPlace | null;
   shareAccessNote: boolean;
+  /** Kept files, which are uploaded once the request has been sent. */
+  photos: { id: string; file: string }[];
   /** It has been sent, and no answer has come. */
   unconfirmed: boolean;
 }

@@ -1,13 +1,38 @@
 import { useTranslation } from 'react-i18next';
 
-import { EmergencyDialButton } from '@/components/common/emergency-dial-button';
+import { useHousehold } from '@/api/household';
+import { refreshQueries } from '@/api/query-client';
+import { useCurrentRequests } from '@/api/requests';
+import {
+  EmergencyDialButton,
+  EmergencyDisclaimer,
+} from '@/components/common/emergency-dial-button';
 import { Screen } from '@/components/common/screen';
+import { CalmWelcome } from '@/components/home/calm-welcome';
+import { DraftCard } from '@/components/home/draft-card';
+import { NeedHelpButton } from '@/components/home/need-help-button';
+import { RequestCard } from '@/components/home/request-card';
+import { useDraft } from '@/stores/draft';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
+  const requests = useCurrentRequests().data ?? [];
+  const draft = useDraft();
+  useHousehold();
+
   return (
-    <Screen title={t('navigation.index')}>
-      <EmergencyDialButton />
+    <Screen
+      title={t('navigation.index')}
+      actions={<EmergencyDialButton compact />}
+      onRefresh={() => refreshQueries()}
+      footer={<NeedHelpButton />}
+    >
+      {draft ? <DraftCard draft={draft} /> : null}
+      {requests.map((request) => (
+        <RequestCard key={request.id} request={request} />
+      ))}
+      {draft || requests.length > 0 ? null : <CalmWelcome />}
+      <EmergencyDisclaimer />
     </Screen>
   );
 }

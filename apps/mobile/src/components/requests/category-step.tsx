@@ -1,0 +1,55 @@
+import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { CATEGORIES, type Category } from '@repair/contract/categories';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { categoryIcons } from '@/components/common/category-icons';
+import { EmergencyDisclaimer } from '@/components/common/emergency-dial-button';
+import { IconDisc } from '@/components/ui/icon';
+import { Tappable } from '@/components/ui/tappable';
+import { Text } from '@/components/ui/text';
+import { openStep } from '@/hooks/use-request-steps';
+import { LEAVE_FIRST } from '@/lib/requests/first-minutes';
+import { locateAfresh } from '@/services/whereabouts';
+import { startDraft } from '@/stores/draft';
+
+import { StepScreen } from './step-screen';
+
+export function CategoryStep({ chosen }: { chosen: Category | undefined }) {
+  const { t } = useTranslation(['requests', 'categories']);
+  // Begun now, the position is usually known by the time the next step needs it.
+  useEffect(() => void locateAfresh(), []);
+
+  function pick(category: Category) {
+    startDraft(category);
+    openStep('details');
+  }
+
+  return (
+    <StepScreen step="category" title={t('category.question')}>
+      <View className="flex-row flex-wrap gap-2">
+        {CATEGORIES.map((category) => (
+          <Tappable
+            key={category}
+            label={t(`categories:${category}`)}
+            onPress={() => pick(category)}
+            className={cn(
+              'min-h-[4.5rem] min-w-[8.5rem] shrink grow basis-[45%] flex-row items-center gap-2.5 rounded-xl border px-2.5 py-2',
+              category === chosen ? 'border-info-ink bg-info-wash' : 'border-line bg-card',
+            )}
+          >
+            <IconDisc
+              as={categoryIcons[category]}
+              tone={LEAVE_FIRST.includes(category) ? 'danger' : 'primary'}
+            />
+            <Text variant="strong" className="flex-1 max-[359px]:text-sm">
+              {t(`categories:${category}`)}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+      <EmergencyDisclaimer />
+    </StepScreen>
+  );
+}
