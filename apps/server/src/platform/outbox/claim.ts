@@ -25,6 +25,7 @@ export async function claim({ db, clock }: Context, lane: Lane, limit: number) {
           select id from outbox oldest
           where settled_at is null and recipient = waiting.recipient
             and channel = waiting.channel and priority = waiting.priority
+            and (attempts > 0 or next_attempt_at <= ${now})
           order by recipient, channel, priority, id limit 1
         )
       order by id limit ${limit}

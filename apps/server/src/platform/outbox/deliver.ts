@@ -11,7 +11,8 @@ const RETRY_AFTER_SECONDS = [1, 3, 10, 30, 60, 120, 300];
 export interface Attempt {
   row: Claimed;
   state: SendResult;
-  reason?: 'expired' | 'push_off' | 'refused' | 'unreachable';
+  /** `expired`, `push_off`, `refused`, `unreachable`, or what `dropWaiting` was given. */
+  reason?: string;
   retryAt?: Date;
 }
 
@@ -38,9 +39,14 @@ const withinTimeout = <Result>(pending: Promise<Result>) =>
     pending.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 
-export async function deliver(context: Context, row: Claimed): Promise<Attempt> {
+/** `hasFallback` says that a text follows a failure, so trying again would only lose time. */
+export async function deliver(
+  context: Context,
+  row: Claimed,
+  hasFallback: boolean,
+): Promise<Attempt> {
   if (row.expires_at && row.expires_at <= context.clock.now())
-    return { row, state: 'failed', reason: 'expired' };
+    return { row, state: 'failed', reason: row.reason ?? 'expired' };
   if (row.channel === 'push' && !row.push_opt_in)
     return { row, state: 'failed', reason: 'push_off' };
   try {
@@ -50,8 +56,7 @@ export async function deliver(context: Context, row: Claimed): Promise<Attempt> 
       : { row, state: 'failed', reason: 'refused' };
   } catch (err) {
     context.log.warn({ err, channel: row.channel }, 'notifier unreachable');
-    // With a text to fall back on, waiting for the push would only lose time.
-    const wait = row.sms_fallback ? undefined : RETRY_AFTER_SECONDS[row.attempts - 1];
+    const wait = hasFallback ? undefined : RETRY_AFTER_SECONDS[row.attempts - 1];
     return wait === undefined
       ? { row, state: 'failed', reason: 'unreachable' }
       : { row, state: 'queued', retryAt: addSeconds(context.clock.now(), wait) };

@@ -1,7 +1,7 @@
 import { createBatcher } from '../batcher';
 import type { Context } from '../context';
 import { transact, type Work } from '../work';
-import { claim, type Lane } from './claim';
+import { claim, type Claimed, type Lane } from './claim';
 import { type Attempt, deliver } from './deliver';
 import { settle } from './settle';
 
@@ -18,11 +18,14 @@ const LANES: Lane[] = [
 
 type SettledListener = (work: Work, attempts: Attempt[]) => Promise<void>;
 
+const kindOf = ({ topic }: Claimed) => topic?.split(':')[0] ?? '';
+
 export type Outbox = ReturnType<typeof createOutbox>;
 
 /** Sends what transactions have queued, at least once. */
 export function createOutbox(context: Context) {
   const listeners = new Map<string, SettledListener>();
+  const kindsThatFallBack = new Set<string>();
   const tasks = new Set<Promise<unknown>>();
   let poll: NodeJS.Timeout | undefined;
   let stopped = false;
@@ -36,16 +39,17 @@ export function createOutbox(context: Context) {
 
   const record = createBatcher<Attempt, never>((attempts) =>
     transact(context, async (work) => {
-      await settle(work, attempts);
+      const settled = await settle(work, attempts);
       for (const [kind, listener] of listeners) {
-        const theirs = attempts.filter(
-          ({ row, retryAt }) => !retryAt && row.topic?.startsWith(`${kind}:`),
-        );
+        const theirs = settled.filter(({ row }) => kindOf(row) === kind);
         if (theirs.length > 0) await listener(work, theirs);
       }
       return [];
     }),
   );
+
+  const hasFallback = (row: Claimed) =>
+    row.channel === 'push' && (row.sms_fallback !== null || kindsThatFallBack.has(kindOf(row)));
 
   const laneWakers = LANES.map((lane) => {
     let inFlight = 0;
@@ -57,7 +61,7 @@ export function createOutbox(context: Context) {
           inFlight--;
           wakeLane();
         };
-        track(deliver(context, row).then(record).finally(finish));
+        track(deliver(context, row, hasFallback(row)).then(record).finally(finish));
       }
       return [];
     });
@@ -73,9 +77,13 @@ export function createOutbox(context: Context) {
 
   return {
     wake,
-    /** Hears the final outcome of notices whose topic is `kind:…`, in the transaction that records it. */
-    onSettled(kind: string, listener: SettledListener) {
+    /**
+     * Hears the final outcome of notices whose topic is `kind:…`, in the transaction that records it.
+     * With `fallsBack`, the listener follows a failed push with a text itself, so pushes get one try.
+     */
+    onSettled(kind: string, listener: SettledListener, { fallsBack = false } = {}) {
       listeners.set(kind, listener);
+      if (fallsBack) kindsThatFallBack.add(kind);
     },
     /** Sends everything that is due. */
     async flush() {

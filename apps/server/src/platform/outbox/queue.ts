@@ -23,6 +23,8 @@ export type Notice = Recipient & {
   link?: string;
   channel?: NoticeChannel;
   priority?: OutboxTable['priority'];
+  /** It waits until then, holding up no other notice, and can be dropped meanwhile. */
+  notBefore?: Date;
   /** If it cannot leave by then, it is dropped. */
   expiresAt?: Date;
   /** Whose details it carries, for erasure. */
@@ -41,11 +43,13 @@ export async function queueNotices(db: Database, now: Date, notices: Notice[]) {
     )
     select gen_random_uuid(), way.channel, coalesce(n.priority, 'normal'), way.recipient, u.id,
       coalesce(n."aboutUserId", u.id), n.message, coalesce(n.params, '{}'), n.link,
-      coalesce(n.channel, 'updates'), n.topic, way.fallback, ${now}, n."expiresAt", ${now}
+      coalesce(n.channel, 'updates'), n.topic, way.fallback, due.at, n."expiresAt", due.at
     from jsonb_to_recordset(${JSON.stringify(numbered)}::jsonb) as n (
       position int, "userId" uuid, phone text, sms text, message text, params jsonb, link text,
-      channel text, priority text, "expiresAt" timestamptz, "aboutUserId" uuid, topic text
+      channel text, priority text, "expiresAt" timestamptz, "aboutUserId" uuid, topic text,
+      "notBefore" timestamptz
     )
+    cross join lateral (select coalesce(n."notBefore", ${now}::timestamptz) as at) due
     left join lateral (
       select id, phone, sms_opt_in from users
       where id = n."userId" and deletion_requested_at is null limit 1
@@ -63,17 +67,26 @@ export async function queueNotices(db: Database, now: Date, notices: Notice[]) {
     order by n.position, way.channel`.execute(db);
 }
 
-/** Gives up on notices of these topics that have not left, and says which they were. */
-export const dropWaiting = (
+/**
+ * Gives up on notices of these topics that have not left, and says which they were. One that is
+ * with the Notifier now may still arrive, but is not tried again.
+ */
+export async function dropWaiting(
   { db, now }: { db: Database; now: Date },
   topics: string[],
   reason: string,
-) =>
-  db
+  channels: OutboxTable['channel'][] = ['push', 'sms'],
+) {
+  const waiting = db
     .updateTable('outbox')
-    .set({ state: 'failed', reason, settled_at: now })
     .where('topic', '=', sql<string>`any(${topics})`)
-    .where('settled_at', 'is', null)
+    .where('channel', '=', sql<OutboxTable['channel']>`any(${channels})`)
+    .where('settled_at', 'is', null);
+  // This waits for outcomes being recorded, so the next statement sees the texts that they queue.
+  await waiting.set({ expires_at: now, reason, sms_fallback: null }).execute();
+  return waiting
+    .set({ state: 'failed', reason, settled_at: now })
     .where('sending', '=', false)
-    .returning(['topic', 'channel'])
+    .returning(['topic', 'channel', 'params'])
     .execute();
+}
