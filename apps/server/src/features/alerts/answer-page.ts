@@ -30,9 +30,9 @@ ul{padding-left:1.25rem}
 button+.quiet{margin-top:.5rem}
 button,.button{display:flex;align-items:center;justify-content:center;gap:.5rem;width:100%;min-height:3.5rem;margin-top:.5rem;padding:.5rem;border:1px solid var(--muted);border-radius:.75rem;background:none;color:var(--text);font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
 button:active,.button:active{opacity:.7}
-.main{background:var(--text);border-color:var(--text);color:var(--page)}
-.call{border:2px solid;color:var(--danger)}
-[aria-pressed=true]{border:2px solid;background:var(--success-wash);color:var(--success)}
+button.main{background:var(--text);border-color:var(--text);color:var(--page)}
+.button.call{border:2px solid;color:var(--danger)}
+button[aria-pressed=true]{border:2px solid;background:var(--success-wash);color:var(--success)}
 [aria-pressed=true]:before{content:"✓"}
 footer{padding:.5rem 0}
 footer button{min-height:3rem;font-weight:400}`;
@@ -70,7 +70,9 @@ function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert, num
         value="${option}"
         aria-pressed="${String(option === myAnswer)}"
         class="${option === 'on_it' && !myAnswer && 'main'}"
-      >${say(`answer.${option}`)}</button>`,
+      >
+        ${say(`answer.${option}`)}
+      </button>`,
   );
   const others = otherAnswers.map(
     (other) => html`<li>${translate(`alerts:answers.${other.answer}`, { name: other.label })}</li>`,
@@ -88,13 +90,25 @@ function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert, num
     </section>
     <section>
       <h2>${say('others')}</h2>
-      ${others.length > 0 ? html`<ul>${others}</ul>` : html`<p>${say('no_answers')}</p>`}
+      ${
+        others.length > 0
+          ? html`<ul>
+              ${others}
+            </ul>`
+          : html`<p>${say('no_answers')}</p>`
+      }
     </section>`;
 }
 
-export function answerPage({ settings }: Context, alert: ReceivedAlert, contact: KnownContact): Page {
+export function answerPage(
+  { settings }: Context,
+  alert: ReceivedAlert,
+  contact: KnownContact,
+): Page {
   const name = alert.senderName;
-  const title = translate(`alerts:headlines.${alert.allClear ? 'all_clear' : alert.status}`, { name });
+  const title = translate(`alerts:headlines.${alert.allClear ? 'all_clear' : alert.status}`, {
+    name,
+  });
   const age = describeAge(alert.ageSeconds);
   const texts = contact.opted_out ? 'allow' : 'stop';
   const body = html`<header class="${alert.status}">
@@ -102,11 +116,13 @@ export function answerPage({ settings }: Context, alert: ReceivedAlert, contact:
       <p>${say(alert.ageSeconds < MINUTE ? 'sent_now' : 'sent_ago', { age })}</p>
       ${alert.note && html`<blockquote dir="auto">${alert.note}</blockquote>`}
     </header>
-    ${alert.allClear && html`<section><p>${say('over')}</p></section>`}
-    ${placeSection(alert.place)} ${alert.open && helpSections(alert, settings.emergencyNumber)}
+    ${alert.allClear && html`<section><p>${say('over')}</p></section>`} ${placeSection(alert.place)}
+    ${alert.open && helpSections(alert, settings.emergencyNumber)}
     <footer id="texts">
       <p>${say(contact.opted_out ? 'texts_stopped' : 'why', { name })}</p>
-      <form method="post"><button name="texts" value="${texts}">${say(`${texts}_texts`)}</button></form>
+      <form method="post">
+        <button name="texts" value="${texts}">${say(`${texts}_texts`)}</button>
+      </form>
     </footer>`;
   return { title, body, styles: STYLES, script: KEEP_CURRENT, demo: settings.demo };
 }

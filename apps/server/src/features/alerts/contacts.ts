@@ -21,7 +21,9 @@ export const optOutKey = (context: Context, phone: string) =>
   keyedHash(context, `opt-out ${phone}`);
 
 export async function findOptedOut(context: Context, phones: (string | null)[]) {
-  const byKey = new Map(phones.flatMap((phone) => (phone ? [[optOutKey(context, phone), phone]] : [])));
+  const byKey = new Map(
+    phones.flatMap((phone) => (phone ? [[optOutKey(context, phone), phone]] : [])),
+  );
   const rows = await context.db
     .selectFrom('text_opt_outs')
     .select('phone_hash')

@@ -77,7 +77,12 @@ export async function queueAlert(
     if (contact.has_left) return 'left';
     if (channel === 'push' && contact.user_id) {
       const link = `/alerts/received/${alert.id}`;
-      work.notify({ ...notice, userId: contact.user_id, link, params: { ...tag, ...wording.push } });
+      work.notify({
+        ...notice,
+        userId: contact.user_id,
+        link,
+        params: { ...tag, ...wording.push },
+      });
       return null;
     }
     if (!contact.phone) return 'unreachable';
@@ -96,7 +101,12 @@ export async function queueAlert(
   for (const sending of ordered) {
     const reason = await queueOne(sending);
     const state = reason ? 'failed' : 'queued';
-    deliveries.push({ recipient_id: sending.recipient.id, channel: sending.channel, state, reason });
+    deliveries.push({
+      recipient_id: sending.recipient.id,
+      channel: sending.channel,
+      state,
+      reason,
+    });
   }
   if (!reminder) await saveDeliveries(work, deliveries);
   refresh(work, 'alerts', [alert.user_id, ...sendings.map(({ contact }) => contact.user_id)]);

@@ -33,7 +33,9 @@ export async function addContact(context: Context, ownerId: string, given: NewCo
   return transact(context, async (work) => {
     const owner = await lockSender(work, ownerId);
     if (isThem(owner.id, owner.phone)) {
-      throw new Refusal(networkErrors.contact_is_you, { field: person.id ? 'inviteCode' : 'phone' });
+      throw new Refusal(networkErrors.contact_is_you, {
+        field: person.id ? 'inviteCode' : 'phone',
+      });
     }
     const contacts = await contactsOf(work, ownerId);
     const known = contacts.find(({ user_id, phone }) => isThem(user_id, phone));

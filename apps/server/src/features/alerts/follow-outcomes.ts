@@ -37,7 +37,8 @@ export async function followOutcomes(work: Work, attempts: Attempt[]) {
   );
 
   const failedPushes = outcomes.filter(
-    ({ row, state, reason }) => row.channel === 'push' && state === 'failed' && reason !== 'expired',
+    ({ row, state, reason }) =>
+      row.channel === 'push' && state === 'failed' && reason !== 'expired',
   );
   const recipientIds = failedPushes.map(({ recipientId }) => recipientId);
   for (const alertId of new Set(failedPushes.map((push) => push.alertId))) {

@@ -2,7 +2,7 @@ import { type AlertPlace, CURRENT_FIX_SECONDS, type NewAlert } from '@repair/con
 import { distanceMetres } from '@repair/contract/geo';
 
 import type { UserRow } from '#features/accounts/tables';
-import { describeArea } from '#features/places/describe-area';
+import { describeArea } from '#features/places/area';
 import { DAY } from '#platform/clock';
 import type { Context } from '#platform/context';
 
@@ -21,10 +21,14 @@ export async function locateSender(
 ): Promise<AlertPlace | null> {
   const household = await context.db
     .selectFrom('households')
-    .select(['address', 'lat', 'lng'])
+    .select(['address', 'lat', 'lng', 'precision'])
     .where('owner_id', '=', sender.id)
     .executeTakeFirst();
-  const home = { address: household?.address || sender.address, point: pointOf(household) };
+  const home = {
+    address: household?.address || sender.address,
+    // The middle of a postcode is nobody's door.
+    point: household?.precision === 'postcode' ? null : pointOf(household),
+  };
   const point = pointOf(given);
   const ageSeconds = Math.round((given.ageMs ?? 0) / 1000);
   if (!point || ageSeconds > OLDEST_USEFUL_FIX_SECONDS) {
@@ -33,7 +37,7 @@ export async function locateSender(
   const atHome = home.point && distanceMetres(home.point, point) <= AT_HOME_METRES;
   return {
     source: ageSeconds <= CURRENT_FIX_SECONDS ? 'current' : 'last_known',
-    address: atHome ? home.address : ((await describeArea(context, point)) ?? null),
+    address: atHome ? home.address : await describeArea(context, point),
     point,
     ageSeconds,
   };

@@ -49,7 +49,10 @@ async function latestWordTo(context: Context, contact: KnownContact) {
 }
 
 /** Always the sender's latest word, so that an old link never shows a state that has passed. */
-export async function receivedView(context: Context, contact: KnownContact): Promise<ReceivedAlert> {
+export async function receivedView(
+  context: Context,
+  contact: KnownContact,
+): Promise<ReceivedAlert> {
   const sender = await loadUser(context, contact.owner_id);
   if (sender.deletion_requested_at) throw new Refusal(alertErrors.link_ended);
   const { alert, own, others } = await latestWordTo(context, contact);

@@ -29,7 +29,10 @@ export const findAlert = (context: Context, id: string) =>
   alerts(context).where('id', '=', id).executeTakeFirst();
 
 export const latestAlertOf = (context: Context, userId: string) =>
-  alerts(context).where('user_id', '=', userId).where('is_latest', '=', sql.lit(true)).executeTakeFirst();
+  alerts(context)
+    .where('user_id', '=', userId)
+    .where('is_latest', '=', sql.lit(true))
+    .executeTakeFirst();
 
 /** The alert that keeps this status from being sent again yet, and for how long. */
 export async function findTooRecent(context: Context, userId: string, status: AlertStatus) {

@@ -1,3 +1,5 @@
+import { createHash } from 'node:crypto';
+
 import type { FastifyReply } from 'fastify';
 
 import { Html, html } from '../html';
@@ -9,6 +11,8 @@ export interface Page {
   /** This page's own CSS, which may use the variables below. */
   styles?: string;
   head?: Html;
+  /** Runs inline, and may fetch from this server. The page must work without it. */
+  script?: string;
   demo?: boolean;
 }
 
@@ -23,18 +27,22 @@ h1{font-size:1.75rem;line-height:1.2;margin:.5rem 0}
 .button.danger{background:#dc2626}
 @media print{:root{--page:#fff;--text:#000;--muted:#333;--line:#777}body{max-width:none;padding:0}}`;
 
-const PAGE_HEADERS = {
+const POLICY =
+  "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'self'";
+
+const headersFor = ({ script }: Page) => ({
   'cache-control': 'no-store',
   'x-robots-tag': 'noindex, nofollow',
-  'content-security-policy':
-    "default-src 'none'; style-src 'unsafe-inline'; img-src data:; form-action 'self'; base-uri 'none'; frame-ancestors 'self'",
-};
+  'content-security-policy': script
+    ? `${POLICY}; connect-src 'self'; script-src 'sha256-${createHash('sha256').update(script).digest('base64')}'`
+    : POLICY,
+});
 
 /** A whole document in one request: no script, font or image to fetch. */
-export const renderPage = ({ title, body, styles = '', head, demo }: Page) =>
+export const renderPage = ({ title, body, styles = '', head, script, demo }: Page) =>
   // prettier-ignore
-  html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${new Html(BASE_STYLES + styles)}</style>${head}</head><body><main>${demo && html`<p class="demo">${translate('common:demo_notice')}</p>`}${body}</main></body></html>`
+  html`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${new Html(BASE_STYLES + styles)}</style>${head}</head><body><main>${demo && html`<p class="demo">${translate('common:demo_notice')}</p>`}${body}</main>${script && new Html(`<script>${script}</script>`)}</body></html>`
     .markup;
 
 export const sendPage = (reply: FastifyReply, page: Page) =>
-  reply.headers(PAGE_HEADERS).type('text/html; charset=utf-8').send(renderPage(page));
+  reply.headers(headersFor(page)).type('text/html; charset=utf-8').send(renderPage(page));
