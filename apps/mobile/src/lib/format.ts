@@ -1,3 +1,4 @@
+import { minorDigits } from '@repair/contract/money';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
@@ -17,7 +18,7 @@ const DAY = 24 * HOUR;
 const region = () => getLocales()[0].regionCode ?? '';
 
 /** The app's language, with the habits of the device's region. */
-const locale = () => [i18n.resolvedLanguage ?? 'en', region()].filter(Boolean).join('-');
+export const locale = () => [i18n.resolvedLanguage ?? 'en', region()].filter(Boolean).join('-');
 
 // parseISO reads a calendar date as local midnight; `new Date` would show the day before.
 const toDate = (moment: Moment) =>
@@ -41,8 +42,7 @@ const moneyFormat = (currency: string) =>
   new Intl.NumberFormat(locale(), { style: 'currency', currency });
 
 /** 100 for dollars, 1 for yen. */
-export const minorUnitsPerMajor = (currency: string) =>
-  10 ** (moneyFormat(currency).resolvedOptions().maximumFractionDigits ?? 2);
+export const minorUnitsPerMajor = (currency: string) => 10 ** minorDigits(currency);
 
 export const formatMoney = (amountMinor: number, currency: string) =>
   moneyFormat(currency).format(amountMinor / minorUnitsPerMajor(currency));

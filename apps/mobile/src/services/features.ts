@@ -6,6 +6,7 @@ import { showNotices } from '@/services/notices/show-notices';
 import { unsentPhotos } from '@/services/request-photos';
 import { startSocket } from '@/services/socket';
 import { startSendingUnsent } from '@/services/unsent';
+import { followWork } from '@/services/work/follow-work';
 
 /** What runs while someone is signed in. Each entry starts its work and returns how to stop it. */
 export const SIGNED_IN_SERVICES: (() => Stop)[] = [
@@ -17,4 +18,5 @@ export const SIGNED_IN_SERVICES: (() => Stop)[] = [
   showNotices,
   keepDeviceRegistered,
   shareLocationOnDuty,
+  followWork,
 ];

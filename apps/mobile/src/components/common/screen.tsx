@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { WorkAlert } from '@/components/technician/work-alert';
 import { AboveKeyboard } from '@/components/ui/keyboard';
 import { setPageTitle } from '@/lib/page-title';
 
@@ -63,6 +64,7 @@ export function Screen({
         {headerHidden ? null : <ScreenHeader {...header} />}
         <OfflineBanner />
         <View role="main" className="flex-1">
+          <WorkAlert />
           {pinned ? <View className={column}>{pinned}</View> : null}
           {scroll ? (
             <ScrollView

@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { useUnreadCount } from '@/api/threads';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
 import { openDirections } from '@/lib/directions';
@@ -28,6 +29,7 @@ export function JobActions({ job }: { job: RepairRequest }) {
         <Button
           label={t('job.chat')}
           icon={MessageCircle}
+          count={useUnreadCount(job.threadId)}
           size="lg"
           variant="outline"
           className="grow basis-[8rem]"

@@ -5,6 +5,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '@/components/common/banner';
 import { JobMap } from '@/components/map/job-map';
+import { RequestPhotos } from '@/components/photos/request-photos';
+import { RequestStatusPill } from '@/components/requests/status-pill';
 import { RequestSummary } from '@/components/requests/request-summary';
 import { DoorCode } from '@/components/tracking/door-code';
 import { Timeline } from '@/components/tracking/timeline';
@@ -47,13 +49,14 @@ export function JobView({ job }: { job: RepairRequest }) {
       {job.stalled && travelling ? (
         <Banner urgent tone="warning" title={t('job.stalled')} message={t('job.stalled_hint')} />
       ) : null}
-      <RequestSummary request={job}>
+      <RequestSummary request={job} trailing={<RequestStatusPill status={job.status} />}>
         <JobActions job={job} />
       </RequestSummary>
       {job.doorCode ? (
         <DoorCode code={job.doorCode} hint={t('job.door_code', { name: job.requesterName })} />
       ) : null}
       {job.home ? <HomeNotesCard home={job.home} /> : null}
+      <RequestPhotos request={job} />
       <JobMap
         home={job}
         technician={job.technician?.position}
