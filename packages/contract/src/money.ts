@@ -34,7 +34,9 @@ function namesCurrency(sign: string, style: MoneyStyle) {
     const bare = CURRENCY_SIGN.exec(symbol)?.[0] ?? symbol;
     return [symbol, bare, style.currency.slice(0, 2) + bare];
   });
-  return ['', style.currency, ...known].some((name) => name.normalize('NFKC').toUpperCase() === sign);
+  return ['', style.currency, ...known].some(
+    (name) => name.normalize('NFKC').toUpperCase() === sign,
+  );
 }
 
 /** Null when the last mark could be either a decimal mark or a thousands mark. */
@@ -62,7 +64,9 @@ export function parseAmount(typed: string, style: MoneyStyle): ParsedAmount {
 
   const stranger = [before.trim(), after.trim()].find((sign) => !namesCurrency(sign, style));
   if (stranger) {
-    return { problem: /^([A-Z]{3}|[A-Z]*\p{Sc})$/u.test(stranger) ? 'other_currency' : 'unreadable' };
+    return {
+      problem: /^([A-Z]{3}|[A-Z]*\p{Sc})$/u.test(stranger) ? 'other_currency' : 'unreadable',
+    };
   }
 
   const split = splitAtDecimalMark(number, style);

@@ -28,7 +28,8 @@ export function BusinessCard({ technician }: { technician: Technician }) {
     {
       label: t('fields.rating'),
       value:
-        rating !== null && t('business.rating', { rating: formatNumber(rating), count: ratingCount }),
+        rating !== null &&
+        t('business.rating', { rating: formatNumber(rating), count: ratingCount }),
     },
   ];
 

@@ -28,7 +28,8 @@ export const detailsSchema = (money: MoneyStyle) =>
 export function detailsAsTyped(technician: Technician | null, money: MoneyStyle) {
   // Starting from what is in force would undo a change that is waiting for support.
   const credentials = technician?.pendingChange ?? technician;
-  const amount = (minor: number | null = null) => (minor === null ? '' : amountToText(minor, money));
+  const amount = (minor: number | null = null) =>
+    minor === null ? '' : amountToText(minor, money);
   return {
     businessName: technician?.businessName ?? '',
     licenceNo: credentials?.licenceNo ?? '',

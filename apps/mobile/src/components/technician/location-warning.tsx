@@ -80,7 +80,9 @@ function Remedy() {
     return <Button variant="outline" label={t('reach.settings')} onPress={openSystemSettings} />;
   }
   if (permission !== 'undecided' && permission !== 'refused') {
-    return <Button variant="outline" label={t('common:actions.retry')} onPress={shareLocationNow} />;
+    return (
+      <Button variant="outline" label={t('common:actions.retry')} onPress={shareLocationNow} />
+    );
   }
   return (
     <>

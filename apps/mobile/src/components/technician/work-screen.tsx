@@ -1,4 +1,3 @@
-
 import { useTechnician } from '@/api/technician';
 import { useWork } from '@/api/work';
 import { QueryView } from '@/components/common/states';
