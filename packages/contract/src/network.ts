@@ -16,6 +16,8 @@ export const contact = z.object({
   label: z.string(),
   /** Only a number that the owner typed: an invite code does not reveal one. */
   phone: z.string().nullable(),
+  /** The same number, spaced for reading. */
+  displayPhone: z.string().nullable(),
   reach,
 });
 export type Contact = z.infer<typeof contact>;

@@ -1,5 +1,6 @@
 import type { Contact, Reach } from '@repair/contract/network';
 import { type Expression, sql, type SqlBool } from 'kysely';
+import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 
 import type { Context } from '#platform/context';
 import { keyedHash } from '#platform/signatures';
@@ -87,5 +88,7 @@ export const contactView = (contact: KnownContact): Contact => ({
   id: contact.id,
   label: contact.label,
   phone: contact.typed_phone,
+  displayPhone:
+    contact.typed_phone && parsePhoneNumberWithError(contact.typed_phone).formatInternational(),
   reach: reachOf(contact),
 });

@@ -42,10 +42,22 @@ test('a number reveals no name, a code no number, and both make one contact', as
   const { code } = await ben.call(networkRoutes.invite);
   const inviteCode = ` ${code.slice(0, 4)}-${code.slice(4)} `.toLowerCase();
   const byCode = await ada.call(networkRoutes.add, { body: { label: 'B', inviteCode } });
-  expect(byCode).toEqual({ id: byCode.id, label: 'B', phone: null, reach: 'push' });
+  expect(byCode).toEqual({
+    id: byCode.id,
+    label: 'B',
+    phone: null,
+    displayPhone: null,
+    reach: 'push',
+  });
   await addContact(ada, 'Neighbour', ben.phone);
   expect(await contactsOf(ada)).toEqual([
-    { id: byCode.id, label: 'Neighbour', phone: ben.phone, reach: 'push' },
+    {
+      id: byCode.id,
+      label: 'Neighbour',
+      phone: ben.phone,
+      displayPhone: '+1 617 555 2001',
+      reach: 'push',
+    },
   ]);
 
   await world.advance(DAY);

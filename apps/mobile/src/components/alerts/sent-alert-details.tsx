@@ -1,0 +1,121 @@
+import type { SentAlert } from '@repair/contract/alerts';
+import { router } from 'expo-router';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import Wrench from 'lucide-react-native/icons/wrench';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { useRetryAlert } from '@/api/alerts';
+import { Banner, ErrorBanner } from '@/components/common/banner';
+import { EmergencyDialButton } from '@/components/common/emergency-dial-button';
+import { Button } from '@/components/ui/button';
+import { RowGroup, Section } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { useOwnText } from '@/hooks/use-own-text';
+import { announce } from '@/lib/announce';
+
+import { describeProgress } from './alert-card';
+import { AlertHead, PlaceCard, useAgeSeconds } from './alert-parts';
+import { RecipientList } from './recipient-list';
+import { TextYourself } from './text-yourself';
+
+const PATIENCE_SECONDS = 30;
+
+/** For those whom the service has failed, or has kept waiting too long. */
+function NotReached({ alert, ageSeconds }: { alert: SentAlert; ageSeconds: number }) {
+  const { t } = useTranslation('alerts');
+  const retry = useRetryAlert(alert.id);
+  const missed = alert.recipients.filter(
+    ({ state, answer }) =>
+      !answer && (state === 'failed' || (state === 'queued' && ageSeconds >= PATIENCE_SECONDS)),
+  );
+  const composer = useOwnText(missed.map(({ contactId }) => contactId));
+  if (composer.contacts.length === 0) return null;
+
+  const names = composer.contacts.map(({ label }) => label).join(', ');
+  return (
+    <View className="gap-2">
+      <Banner urgent tone="warning" title={t('sent.not_reached', { names })} />
+      <TextYourself composer={composer} content={alert} />
+      <ErrorBanner message={retry.error?.message} />
+      {missed.some(({ canRetry }) => canRetry) ? (
+        <Button
+          label={t('sent.retry')}
+          icon={RotateCw}
+          variant="outline"
+          busy={retry.isPending}
+          onPress={() => retry.mutate()}
+        />
+      ) : null}
+    </View>
+  );
+}
+
+export function SentAlertDetails({ alert, fetchedAt }: { alert: SentAlert; fetchedAt: number }) {
+  const { t } = useTranslation('alerts');
+  const ageSeconds = useAgeSeconds(alert, fetchedAt);
+  const { open, replacedBy, status } = alert;
+  const progress = open && !alert.unanswered ? describeProgress(alert) : undefined;
+  useEffect(() => {
+    if (progress) announce(progress);
+  }, [progress]);
+
+  return (
+    <>
+      <AlertHead
+        alert={alert}
+        ageSeconds={ageSeconds}
+        title={t(`sent.titles.${status === 'safe' || open ? status : 'past_help'}`)}
+      >
+        {progress ? (
+          <Text variant="strong" className="text-lg">
+            {progress}
+          </Text>
+        ) : null}
+      </AlertHead>
+      {alert.unanswered ? (
+        <View className="gap-2">
+          <Banner
+            urgent
+            tone="danger"
+            title={t('sent.unanswered.title')}
+            message={t('sent.unanswered.message')}
+          />
+          <EmergencyDialButton variant="solid" />
+        </View>
+      ) : null}
+      {replacedBy ? (
+        <Banner
+          title={t(`sent.replaced.${replacedBy.status}`)}
+          action={
+            <Button
+              label={t('sent.see_latest')}
+              variant="outline"
+              onPress={() => router.replace(`/alerts/${replacedBy.id}`)}
+            />
+          }
+        />
+      ) : (
+        <NotReached alert={alert} ageSeconds={ageSeconds} />
+      )}
+      {alert.recipients.length > 0 ? (
+        <Section title={t('sent.contacts')}>
+          <RecipientList alert={alert} />
+        </Section>
+      ) : null}
+      {open ? (
+        <RowGroup>
+          <ListRow
+            icon={Wrench}
+            label={t('sent.technician.label')}
+            hint={t('sent.technician.hint')}
+            onPress={() => router.push('/requests/new')}
+          />
+        </RowGroup>
+      ) : null}
+      <PlaceCard place={alert.place} />
+    </>
+  );
+}
