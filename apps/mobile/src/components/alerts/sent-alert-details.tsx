@@ -14,6 +14,7 @@ import { RowGroup, Section } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useOwnText } from '@/hooks/use-own-text';
+import { openStep } from '@/hooks/use-request-steps';
 import { announce } from '@/lib/announce';
 
 import { describeProgress } from './alert-card';
@@ -111,7 +112,7 @@ export function SentAlertDetails({ alert, fetchedAt }: { alert: SentAlert; fetch
             icon={Wrench}
             label={t('sent.technician.label')}
             hint={t('sent.technician.hint')}
-            onPress={() => router.push('/requests/new')}
+            onPress={() => openStep('category')}
           />
         </RowGroup>
       ) : null}
