@@ -63,6 +63,8 @@ export const householdChanges = householdDetails
     precision: precision.nullish(),
     /** The version that was edited, or 0 for a first save. */
     version: z.int().min(0).optional(),
+    /** Revokes the code in the same step, so that an old home's sticker never shows the new one. */
+    regenerateQr: z.boolean().optional(),
   })
   .refine(({ lat, lng }) => (lat == null) === (lng == null), {
     params: { key: 'location_required' },

@@ -14,6 +14,8 @@ export const householdQuery = queryOptions({
 
 export const useHousehold = () => useQuery(householdQuery);
 
+export const fetchHousehold = () => call(householdRoutes.get);
+
 export const useResponderPreview = () =>
   useQuery({
     queryKey: ['household', 'preview'],

@@ -1,5 +1,6 @@
 import type { Stop } from '@/lib/listeners';
 import { shareLocationOnDuty } from '@/services/duty/share-location';
+import { keepHouseholdCopy } from '@/services/household-copy';
 import { keepUserCurrent, refreshOnFrames } from '@/services/live-data';
 import { keepDeviceRegistered } from '@/services/notices/register-device';
 import { showNotices } from '@/services/notices/show-notices';
@@ -13,6 +14,7 @@ export const SIGNED_IN_SERVICES: (() => Stop)[] = [
   startSocket,
   refreshOnFrames,
   keepUserCurrent,
+  keepHouseholdCopy,
   startSendingUnsent,
   unsentPhotos.start,
   showNotices,

@@ -125,4 +125,12 @@ test('regenerating raises the edition, and reminds until the sticker is replaced
   expect(after.qrUrl).not.toBe(before.qrUrl);
   expect((await ada.call(save, { body: { pets: '' } })).stickerOutdated).toBe(true);
   expect((await ada.call(confirmSticker)).stickerOutdated).toBe(false);
+
+  const move = { address: '3 Oak Lane', regenerateQr: true };
+  expect(await ada.outcome(save, { body: { ...move, version: 1 } })).toBe('409 edited_elsewhere');
+  expect((await ada.call(get)).qrUrl).toBe(after.qrUrl);
+  expect(await ada.call(save, { body: move })).toMatchObject({
+    address: '3 Oak Lane',
+    qrEdition: 3,
+  });
 });

@@ -10,7 +10,7 @@ import { Refusal } from '#platform/errors';
 import type { Work } from '#platform/work';
 
 import { announceChange, householdOf, updateHousehold } from './households';
-import { newQrToken } from './qr-codes';
+import { newQrToken, revokeQrCode } from './qr-codes';
 import { currentAsOf } from './reminders';
 import type { HouseholdRow, StoredOccupant } from './tables';
 
@@ -52,7 +52,7 @@ function toColumns({ occupants, publicFields, ...changes }: HouseholdChanges) {
   };
 }
 
-/** Saving never touches the token, so a printed code goes on working. */
+/** Saving keeps the token unless told not to, so a printed code goes on working. */
 export async function saveHousehold(work: Work, ownerId: string, changes: HouseholdChanges) {
   // Before the first save there is no household to lock, so saves take turns on their owner.
   await work.db
@@ -65,6 +65,7 @@ export async function saveHousehold(work: Work, ownerId: string, changes: Househ
   if (changes.version !== undefined && changes.version !== (saved?.version ?? 0)) {
     throw new Refusal(householdErrors.edited_elsewhere);
   }
+  if (changes.regenerateQr) await revokeQrCode(work, ownerId);
   const columns = {
     ...toColumns(changes),
     ...(await findPosition(work, changes, saved)),

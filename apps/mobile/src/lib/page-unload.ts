@@ -1,0 +1,2 @@
+/** Has a browser ask before it closes or reloads the page. A phone has no such moment. */
+export const warnBeforeUnload = (): (() => void) | undefined => undefined;

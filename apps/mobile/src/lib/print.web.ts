@@ -1,0 +1,12 @@
+/** expo-print would print the app's own page, so the document gets a frame of its own. */
+export async function printDocument(html: string) {
+  const frame = document.createElement('iframe');
+  frame.style.cssText = 'position:fixed;width:0;height:0;border:0;visibility:hidden';
+  frame.srcdoc = html;
+  await new Promise((resolve) => {
+    frame.onload = resolve;
+    document.body.append(frame);
+  });
+  frame.contentWindow?.addEventListener('afterprint', () => setTimeout(() => frame.remove()));
+  frame.contentWindow?.print();
+}

@@ -1,0 +1,12 @@
+import type { SharedDocument } from './share-document';
+
+export async function shareDocument({ title, link }: SharedDocument): Promise<'shared' | 'copied'> {
+  if (!navigator.share) {
+    await navigator.clipboard.writeText(link);
+    return 'copied';
+  }
+  await navigator.share({ title, url: link }).catch((error: Error) => {
+    if (error.name !== 'AbortError') throw error;
+  });
+  return 'shared';
+}
