@@ -2,6 +2,7 @@ import { isJob, isOpen, isTravelling, isWaiting } from '@repair/contract/request
 import { useTranslation } from 'react-i18next';
 
 import type { TimedRequest } from '@/api/requests';
+import { TellContactsButton } from '@/components/alerts/safety-buttons';
 import { Banner } from '@/components/common/banner';
 import { RequestPhotos } from '@/components/photos/request-photos';
 import { FirstMinutes } from '@/components/requests/first-minutes';
@@ -40,6 +41,7 @@ export function Tracking({ request }: { request: TimedRequest }) {
         />
       ) : null}
       {isAwaitingHelp ? <FirstMinutes category={request.category} at={request} /> : null}
+      {isOpen(status) ? <TellContactsButton /> : null}
       <Timeline request={request} />
       <RequestSummary request={request} />
       <RequestPhotos request={request} canAdd={isOpen(status)} />

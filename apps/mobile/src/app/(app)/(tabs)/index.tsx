@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useHousehold } from '@/api/household';
 import { refreshQueries } from '@/api/query-client';
 import { useCurrentRequests } from '@/api/requests';
+import { OpenAlerts } from '@/components/alerts/alert-card';
+import { SafetyButtons } from '@/components/alerts/safety-buttons';
 import {
   EmergencyDialButton,
   EmergencyDisclaimer,
@@ -12,26 +13,32 @@ import { CalmWelcome } from '@/components/home/calm-welcome';
 import { DraftCard } from '@/components/home/draft-card';
 import { NeedHelpButton } from '@/components/home/need-help-button';
 import { RequestCard } from '@/components/home/request-card';
+import { HouseholdPrompt } from '@/components/household/household-prompt';
+import { Section } from '@/components/ui/card';
 import { useDraft } from '@/stores/draft';
 
 export default function HomeScreen() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['home', 'common']);
   const requests = useCurrentRequests().data ?? [];
   const draft = useDraft();
-  useHousehold();
 
   return (
     <Screen
-      title={t('navigation.index')}
+      title={t('common:navigation.index')}
       actions={<EmergencyDialButton compact />}
       onRefresh={() => refreshQueries()}
       footer={<NeedHelpButton />}
     >
+      <OpenAlerts />
       {draft ? <DraftCard draft={draft} /> : null}
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
       {draft || requests.length > 0 ? null : <CalmWelcome />}
+      <Section title={t('safety')}>
+        <SafetyButtons />
+      </Section>
+      <HouseholdPrompt />
       <EmergencyDisclaimer />
     </Screen>
   );
