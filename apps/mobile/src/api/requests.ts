@@ -67,6 +67,7 @@ export const useRequestLookUp = (id: string, enabled: boolean) =>
   useQuery({
     queryKey: ['requests', 'look-up', id],
     queryFn: ({ signal }) => lookUpRequest(id, signal),
+    refetchInterval: POLL_MS,
     enabled,
   });
 

@@ -48,19 +48,20 @@ export function discardDraftIfBlank() {
 const sayEarlierTryArrived = (message: string) =>
   showToast({ tone: 'warning', title: i18n.t('requests:send.earlier_arrived'), message });
 
-/** Ends the draft that the server is now known to hold as `request`. False if already done. */
+/** The server is now known to hold `request`. True if that ends the draft. */
 export function settleDraft(request: RepairRequest) {
   const draft = readDraft();
   if (draft?.id !== request.id) return false;
   rememberRequest(request);
 
-  if (isSameEmergency(draft, request)) {
-    if (!hasSameWords(draft, request)) sayEarlierTryArrived(i18n.t('requests:send.edits_left_out'));
-    queueRequestPhotos(request.id, draft.photos);
-    clearDraft();
-  } else {
+  if (!isSameEmergency(draft, request)) {
+    // Since its first try, the draft has become a request for something else.
     editDraft({ id: newId(), unconfirmed: false });
     sayEarlierTryArrived(i18n.t('requests:send.other_kept'));
+    return false;
   }
+  if (!hasSameWords(draft, request)) sayEarlierTryArrived(i18n.t('requests:send.edits_left_out'));
+  queueRequestPhotos(request.id, draft.photos);
+  clearDraft();
   return true;
 }

@@ -40,7 +40,6 @@ export function Plan({ home, technician, stale, approximate, frame, size }: MapP
 }
 
 const Backdrop = memo(function Backdrop({ home, approximate, frame, size }: MapProps) {
-  const { t } = useTranslation('tracking');
   const colors = useColors();
   const { x, y } = frame.project(home);
   const grid = [
@@ -50,38 +49,30 @@ const Backdrop = memo(function Backdrop({ home, approximate, frame, size }: MapP
   const rings = Array.from({ length: Math.ceil(size.width / RING_GAP) }, (_, n) => n + 1);
 
   return (
-    <>
-      <Svg {...size} style={FILL}>
-        <Path d={grid.join('')} stroke={colors.line} strokeOpacity={0.7} />
-        {rings.map((ring) => (
-          <Circle
-            key={ring}
-            cx={x}
-            cy={y}
-            r={ring * RING_GAP}
-            fill={colors.card}
-            fillOpacity={ring <= 3 ? 0.3 : 0}
-            stroke={colors.control}
-            strokeOpacity={0.45 / Math.sqrt(ring)}
-          />
-        ))}
+    <Svg {...size} style={FILL}>
+      <Path d={grid.join('')} stroke={colors.line} strokeOpacity={0.7} />
+      {rings.map((ring) => (
         <Circle
+          key={ring}
           cx={x}
           cy={y}
-          r={approximate ? RING_GAP : 27}
-          fill={colors.danger}
-          fillOpacity={0.14}
-          stroke={approximate ? colors['danger-ink'] : 'none'}
-          strokeDasharray="4 4"
+          r={ring * RING_GAP}
+          fill={colors.card}
+          fillOpacity={ring <= 3 ? 0.3 : 0}
+          stroke={colors.control}
+          strokeOpacity={0.45 / Math.sqrt(ring)}
         />
-      </Svg>
-      <View className="absolute right-2.5 top-2.5 items-center">
-        <Icon as={Navigation2} size={12} tone="muted" filled />
-        <Text variant="caption" allowFontScaling={false} className="font-semibold">
-          {t('map.north')}
-        </Text>
-      </View>
-    </>
+      ))}
+      <Circle
+        cx={x}
+        cy={y}
+        r={approximate ? RING_GAP : 27}
+        fill={colors.danger}
+        fillOpacity={0.14}
+        stroke={approximate ? colors['danger-ink'] : 'none'}
+        strokeDasharray="4 4"
+      />
+    </Svg>
   );
 });
 
@@ -91,8 +82,9 @@ function Approach({ home, technician, stale, frame, size }: MapProps & { technic
   const color = stale ? colors.control : colors['info-ink'];
   const from = frame.project(useGlide(technician));
   const to = frame.project(home);
-  // The two pins lie on one diagonal; the label takes a corner of the other.
-  const side = (from.x - to.x) * (from.y - to.y) >= 0 ? 'left-2' : 'right-2';
+  // The two pins lie on one diagonal; the compass and the label take the ends of the other.
+  const [compassSide, labelSide] =
+    (from.x - to.x) * (from.y - to.y) >= 0 ? ['right-3', 'left-2'] : ['left-3', 'right-2'];
 
   return (
     <>
@@ -109,9 +101,17 @@ function Approach({ home, technician, stale, frame, size }: MapProps & { technic
         />
         <Circle cx={from.x} cy={from.y} r={27} fill={color} fillOpacity={stale ? 0 : 0.16} />
       </Svg>
-      <View className={`absolute bottom-2 rounded-lg border border-line bg-card px-2 py-1 ${side}`}>
-        <Text variant="caption" tone="body" maxFontSizeMultiplier={1.3} className="font-semibold">
+      <View
+        className={`absolute bottom-2 rounded-lg border border-line bg-card px-2 py-1 ${labelSide}`}
+      >
+        <Text variant="caption" tone="body" capped className="font-semibold">
           {t('map.away', { distance: formatDistance(distanceMetres(home, technician) / 1000) })}
+        </Text>
+      </View>
+      <View className={`absolute top-2.5 items-center ${compassSide}`}>
+        <Icon as={Navigation2} size={12} tone="muted" filled />
+        <Text variant="caption" capped className="font-semibold">
+          {t('map.north')}
         </Text>
       </View>
       <View style={centredOn(from)}>

@@ -2,7 +2,7 @@ import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { CATEGORIES, type Category } from '@repair/contract/categories';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { categoryIcons } from '@/components/common/category-icons';
 import { EmergencyDisclaimer } from '@/components/common/emergency-dial-button';
@@ -18,6 +18,7 @@ import { StepScreen } from './step-screen';
 
 export function CategoryStep({ chosen }: { chosen: Category | undefined }) {
   const { t } = useTranslation(['requests', 'categories']);
+  const hasLargeText = useWindowDimensions().fontScale > 1.2;
   // Begun now, the position is usually known by the time the next step needs it.
   useEffect(() => void locateAfresh(), []);
 
@@ -35,7 +36,8 @@ export function CategoryStep({ chosen }: { chosen: Category | undefined }) {
             label={t(`categories:${category}`)}
             onPress={() => pick(category)}
             className={cn(
-              'min-h-[4.5rem] min-w-[8.5rem] shrink grow basis-[45%] flex-row items-center gap-2.5 rounded-xl border px-2.5 py-2',
+              'min-h-[4.5rem] min-w-[8.5rem] shrink grow flex-row items-center gap-2.5 rounded-xl border px-2.5 py-2',
+              hasLargeText ? 'basis-full' : 'basis-[45%]',
               category === chosen ? 'border-info-ink bg-info-wash' : 'border-line bg-card',
             )}
           >

@@ -76,7 +76,9 @@ export function FirstMinutes({ category, at }: FirstMinutesProps) {
         </View>
       ) : null}
       <Divider />
-      <Text variant="caption">{t('danger', { number })}</Text>
+      <Text variant="small" tone="body">
+        {t('danger', { number })}
+      </Text>
     </Card>
   );
 }

@@ -46,7 +46,7 @@ export function ReviewStep({ draft, place }: { draft: Draft; place: DraftPlace }
   const isOnline = useIsOnline();
   const returnToStep = useReturnToStep();
   const send = useMutation({ mutationFn: () => sendDraft(draft, place), onSuccess: finish });
-  const isSending = send.isPending || send.isSuccess;
+  const isSending = send.isPending || send.data?.id === draft.id;
   const doubt = useDraftLookUp(draft, { paused: isSending, onFound: finish });
   const duplicate = findDuplicate(draft, useCurrentRequests().data);
   const [isWarning, setWarning] = useState(false);

@@ -14,17 +14,16 @@ import { DraftCard } from '@/components/home/draft-card';
 import { NeedHelpButton } from '@/components/home/need-help-button';
 import { RequestCard } from '@/components/home/request-card';
 import { HouseholdPrompt } from '@/components/household/household-prompt';
-import { Section } from '@/components/ui/card';
 import { useDraft } from '@/stores/draft';
 
 export default function HomeScreen() {
-  const { t } = useTranslation(['home', 'common']);
+  const { t } = useTranslation();
   const requests = useCurrentRequests().data ?? [];
   const draft = useDraft();
 
   return (
     <Screen
-      title={t('common:navigation.index')}
+      title={t('navigation.index')}
       actions={<EmergencyDialButton compact />}
       onRefresh={() => refreshQueries()}
       footer={<NeedHelpButton />}
@@ -35,9 +34,7 @@ export default function HomeScreen() {
         <RequestCard key={request.id} request={request} />
       ))}
       {draft || requests.length > 0 ? null : <CalmWelcome />}
-      <Section title={t('safety')}>
-        <SafetyButtons />
-      </Section>
+      <SafetyButtons />
       <HouseholdPrompt />
       <EmergencyDisclaimer />
     </Screen>
