@@ -1,4 +1,7 @@
 import { openURL } from 'expo-linking';
 
-/** Whether the dialer opened. `canOpenURL` is not asked: it says no on phones that can call. */
+/**
+ * Whether the dialer is known to have opened, which in a browser it never is. `canOpenURL` is not
+ * asked: it says no on phones that can call.
+ */
 export const openDialer = (number: string) => openURL(`tel:${number}`).catch(() => false);
