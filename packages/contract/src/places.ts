@@ -21,6 +21,7 @@ export const placeErrors = defineErrors('places', {
   address_not_found: 422,
   address_ambiguous: 422,
   house_number_needed: 422,
+  postcode_mismatch: 422,
   postcode_needed: 422,
   postcode_unknown: 422,
 });

@@ -12,7 +12,7 @@ async function routeSeconds({ providers: { router }, log }: Context, from: Point
   const answered = new AbortController();
   try {
     return await Promise.race([
-      router.travelSeconds(from, to),
+      router.travelSeconds(from, to, answered.signal),
       wait(ROUTE_TIMEOUT_MS, undefined, { signal: answered.signal }),
     ]);
   } catch (err) {
