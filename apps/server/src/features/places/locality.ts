@@ -18,6 +18,7 @@ export interface LocalityFit {
   townFollows: boolean;
 }
 
+export const MAX_TOWN_WORDS = 4;
 const MIN_LETTERS_FOR_A_SLIP = 6;
 const MAX_STATE_WORDS = 3;
 
@@ -41,6 +42,13 @@ function withoutFillers(phrase: Word[]) {
 
 export const stateKeys = (state: string, zips: ZipCodes) =>
   [state, zips.stateNames.get(state) ?? state].map(textKey);
+
+const namesAnyTown = (phrase: Word[], zips: ZipCodes) =>
+  phrase.slice(0, MAX_TOWN_WORDS).some((_, index) => {
+    const rest = keyOf(phrase.slice(index + 1));
+    const namesakes = zips.byTownKey.get(keyOf(phrase.slice(0, index + 1)));
+    return namesakes?.some(({ state }) => !rest || stateKeys(state, zips).includes(rest));
+  });
 
 export function fitLocality(reading: Reading, street: StreetRow, zips: ZipCodes): LocalityFit {
   const postalTown = zips.byCode.get(street.postcode)?.city ?? '';
@@ -70,12 +78,8 @@ export function fitLocality(reading: Reading, street: StreetRow, zips: ZipCodes)
   }
 
   // Before the number comes a person's or a building's name, unless it is a town's.
-  const namesPlace = (phrase: Word[]) =>
-    phrase.some(
-      (_, index) =>
-        zips.byTownKey.has(keyOf(phrase.slice(0, index + 1))) && phrase.length - index <= 2,
-    );
-  const phrases = [...toPhrases(reading.after), ...toPhrases(reading.before).filter(namesPlace)]
+  const leading = toPhrases(reading.before).filter((phrase) => namesAnyTown(phrase, zips));
+  const phrases = [...toPhrases(reading.after), ...leading]
     .filter((phrase) => withoutFillers(phrase).length > 0 || recognise(phrase))
     .map((phrase) => ({ phrase, names: recognise(phrase) ?? recognise(withoutFillers(phrase)) }));
 

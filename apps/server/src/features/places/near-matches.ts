@@ -25,9 +25,10 @@ const COST = {
   otherHouse: 2.5,
 };
 
-function spellingCost(typed: string, stem: string) {
+function spellingCost(typed: string, { stem, street_key }: StreetRow) {
   if (typed === stem) return 0;
-  if (typed.length >= LETTERS_PER_SLIP && stem.startsWith(typed)) return MAX_SLIPS * COST.slip;
+  if (typed.length >= LETTERS_PER_SLIP && street_key.startsWith(typed))
+    return MAX_SLIPS * COST.slip;
   // Two letters swapped count as two slips.
   const allowed = Math.min(MAX_SLIPS, Math.ceil(typed.length / LETTERS_PER_SLIP));
   if (/\d/.test(typed) || Math.abs(typed.length - stem.length) > allowed) return undefined;
@@ -35,10 +36,13 @@ function spellingCost(typed: string, stem: string) {
   return slips <= allowed ? slips * COST.slip : undefined;
 }
 
+/** "2/795" and "2-795" are most likely flat 2 of house 795. */
+const withoutLeadingFlat = (house: string) => house.replace(/^\d{1,2}-(?=\d{3,}$)/, '');
+
 function similarStreets({ zips, postcode }: Search, reading: Reading, streets: StreetRow[]) {
   const { key, stem, suffix } = readStreetName(reading.street);
   return streets.flatMap((street) => {
-    const spelling = street.street_key === key ? 0 : spellingCost(stem, street.stem);
+    const spelling = street.street_key === key ? 0 : spellingCost(stem, street);
     if (spelling === undefined) return [];
     const fit = fitLocality(reading, street, zips);
     const sameEnding =
@@ -51,7 +55,7 @@ function similarStreets({ zips, postcode }: Search, reading: Reading, streets: S
       (sameEnding ? 0 : COST.otherEnding) +
       (fit.continuesStreet ? COST.wordsLeftOver : 0) +
       (elsewhere ? COST.otherArea : 0);
-    return { street, house: reading.house, cost, elsewhere };
+    return { street, house: withoutLeadingFlat(reading.house), cost, elsewhere };
   });
 }
 

@@ -1,6 +1,6 @@
 import type { Database } from '#platform/database/tables';
 
-import { fitLocality, type LocalityFit } from './locality';
+import { fitLocality, type LocalityFit, MAX_TOWN_WORDS } from './locality';
 import { type Reading, readingsOf } from './readings';
 import { isShortFor, readStreetName, stemsOf } from './street-name';
 import { findStreets, type Scope } from './streets';
@@ -28,8 +28,6 @@ export interface Search extends TypedAddress {
   namesakes: StreetRow[];
   candidates: Candidate[];
 }
-
-const MAX_TOWN_WORDS = 4;
 
 /** The keys of every run of words that could be the name of a town or state. */
 export const placeKeys = (words: Word[]) =>

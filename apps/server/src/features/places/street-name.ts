@@ -1,4 +1,4 @@
-import { isDirection, isSuffix, keyOf, type Word } from './words';
+import { isDirection, isNumber, isSuffix, keyOf, type Word } from './words';
 
 export interface StreetName {
   /** Equal only for the same street. */
@@ -27,6 +27,7 @@ export function readStreetName(words: Word[]): StreetName {
 
 /** Whether the typed words are this street with a part left out, and nothing that contradicts it. */
 export function isShortFor(words: Word[], street: StreetName): boolean {
+  if (words.every(isNumber)) return false;
   const typed = readStreetName(words);
   const suffixFits =
     !typed.suffix ||

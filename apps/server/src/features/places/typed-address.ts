@@ -27,7 +27,8 @@ const FLAT = new RegExp(
     String.raw`((?:[a-z]{1,2}-?)?\d{1,4}(?:-?[a-z]{1,2}|-\d{1,2})?|[a-z]|${anyOf(CARDINALS.keys())})(?![a-z\d])`,
   'g',
 );
-const POSTCODE = /(?<!\d)(\d{5})(?:[ +-]{0,3}\d{4})?(?!\d)/g;
+const POSTCODE =
+  /(?<!\d|(?:#|\b(?:apartment|apt|unit|suite|room|box))[ .]*)(\d{5})(?:[ +-]{0,3}\d{4})?(?!\d)/g;
 const POSTCODE_WITHOUT_ZERO = /(?<![\d-])(\d{4})(?:-\d{4})?\W*$/;
 
 const hasDigit = (text: string) => /\d/.test(text);
