@@ -2,6 +2,7 @@ import { ctx as screens } from 'expo-router/_ctx';
 import { useEffect } from 'react';
 
 import { useIsOnline } from '@/stores/connection';
+import { useSession } from '@/stores/session';
 
 const MOST_URGENT = /requests\/new/;
 
@@ -15,8 +16,9 @@ async function fetchScreens() {
 /** A browser fetches each screen when it is first opened, which is too late once offline. */
 export function useScreensAhead() {
   const isOnline = useIsOnline();
+  const isSignedIn = useSession((session) => session.status === 'signed_in');
   useEffect(() => {
     // What fails now is fetched when the connection is back.
-    if (isOnline) fetchScreens().catch(() => undefined);
-  }, [isOnline]);
+    if (isOnline && isSignedIn) fetchScreens().catch(() => undefined);
+  }, [isOnline, isSignedIn]);
 }
