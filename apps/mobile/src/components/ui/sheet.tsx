@@ -39,7 +39,7 @@ export function Sheet({ open, onClose, title, children, footer, holdOpen, testID
           <ActionSheet.DragIndicator className="h-1 w-16 rounded-full bg-line" />
         </ActionSheet.DragIndicatorWrapper>
         <View className="flex-row items-center gap-2 pl-5 pr-2">
-          <Heading size="lg" className="flex-1">
+          <Heading capped size="lg" className="flex-1">
             {title}
           </Heading>
           <IconButton icon={X} label={t('actions.close')} onPress={onClose} />

@@ -9,6 +9,7 @@ html {
   --text-sm: min(0.875rem, 18px);
   --text-base: min(1rem, 21px);
   --text-lg: min(1.125rem, 23px);
+  --text-xl: min(1.25rem, 26px);
 }
 
 :root :focus-visible {
