@@ -1,4 +1,5 @@
 import { accountRoutes } from '@repair/contract/accounts';
+import { placeRoutes } from '@repair/contract/places';
 import { currentPath, openApp, setUpServer } from '@testing/app';
 import { fakeLinking } from '@testing/fakes/expo-linking';
 import { fakeLocation } from '@testing/fakes/expo-location';
@@ -48,9 +49,11 @@ test('someone with no location and an address that is not found still gets in', 
   await press('Continue');
   await screen.findByText('Allowed');
   await press('Continue');
-  await type('Home address', 'the blue house');
+  const address = 'the blue house';
+  await type('Home address', address);
   await press('Save address');
-  await screen.findByText(/could not find/);
+  const refusal = await person.attempt(placeRoutes.geocode, { body: { address } });
+  await screen.findByText(refusal.body.error.message);
   await press('Type it when I need help');
 
   await waitFor(() => expect(currentPath()).toBe('/'));
