@@ -1,4 +1,5 @@
 import { Agent } from 'node:http';
+import { setImmediate } from 'node:timers/promises';
 
 import { cleanup, configure } from '@testing-library/react-native';
 import axios from 'axios';
@@ -40,7 +41,8 @@ beforeEach(() => {
 afterEach(async () => {
   cleanup();
   // What stopping the app set going must end before the fakes forget it.
-  await new Promise(setImmediate);
+  await setImmediate();
+  jest.useRealTimers();
   jest.restoreAllMocks();
   resetFakes();
 });

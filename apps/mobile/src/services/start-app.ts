@@ -24,7 +24,8 @@ export function startApp(): Stop {
     watchConnection(),
     refreshAfterAbsence(),
     retryEndedSessions(),
-    runWhile(() => true, startSignedInServices),
+    // In this order the signed-in services can tell a closing app from a sign-out.
     suspendSession,
+    runWhile(() => true, startSignedInServices),
   );
 }
