@@ -17,12 +17,14 @@ export const useAlertOverview = () =>
   });
 
 /** Null if the server has no such alert. */
-export const useSentAlert = (id: string | undefined) =>
+export const lookUpAlert = (id: string, signal?: AbortSignal) =>
+  call(alertRoutes.get, { params: { id }, signal }).catch(nullIfNotFound);
+
+export const useSentAlert = (id = '') =>
   useQuery({
-    queryKey: sentKey(id ?? ''),
-    queryFn: ({ signal }) =>
-      call(alertRoutes.get, { params: { id: id ?? '' }, signal }).catch(nullIfNotFound),
-    enabled: id !== undefined,
+    queryKey: sentKey(id),
+    queryFn: ({ signal }) => lookUpAlert(id, signal),
+    enabled: id !== '',
   });
 
 /** Null once it has ended for this person. */
@@ -46,7 +48,7 @@ export const useAlertHistory = (side: 'sent' | 'received') =>
 
 export const usePostAlert = () =>
   useMutation({
-    mutationFn: (body: NewAlert) => call(alertRoutes.send, { body }),
+    mutationFn: (body: NewAlert & { id: string }) => call(alertRoutes.send, { body }),
     onSuccess: remember,
     // A refusal too can change things: it may reopen a call for help.
     onSettled: () => void refreshQueries('alerts'),

@@ -1,7 +1,7 @@
-import type { AlertStatus, NewAlert } from '@repair/contract/alerts';
+import type { AlertStatus } from '@repair/contract/alerts';
 import { useEffect, useEffectEvent, useState } from 'react';
 
-import { useAlertOverview, usePostAlert, useSentAlert } from '@/api/alerts';
+import { lookUpAlert, useAlertOverview, usePostAlert, useSentAlert } from '@/api/alerts';
 import { ApiError } from '@/api/api-error';
 import { useNow } from '@/hooks/use-now';
 import type { AlertContent } from '@/lib/alert-text';
@@ -15,7 +15,7 @@ export function useRepeatCountdown(status: AlertStatus) {
   return Math.max(0, Math.ceil((data?.waitSeconds[status] ?? 0) - elapsed));
 }
 
-function toBody({ status, note, place }: AlertContent): NewAlert {
+function toBody({ status, note, place }: AlertContent) {
   const fix = place?.point && { ...place.point, ageMs: place.ageSeconds * 1000 };
   return { id: newId(), status, note, ...fix };
 }
@@ -44,14 +44,18 @@ export function useSendAlert({ onSent, onNoConnection }: Reactions) {
 
   async function send(content: AlertContent) {
     // A second press tries all the same: the app may be wrong about being offline.
-    const holdBack = !isOnline && !heldBack && !post.error;
+    const isFirstTry = !heldBack && !post.error;
+    const holdBack = !isOnline && isFirstTry;
     setHeldBack(holdBack);
     if (holdBack) return onNoConnection(content);
     const body = inDoubt && inDoubt.note === content.note ? inDoubt : toBody(content);
-    await post.mutateAsync(body).catch((error: unknown) => {
+    try {
+      await post.mutateAsync(body);
+    } catch (error) {
       const noLine = error instanceof ApiError && error.kind === 'unreachable';
-      if (noLine && !heldBack && !post.error) onNoConnection(content);
-    });
+      // Only the reply may have been lost, and then there is nothing to text.
+      if (noLine && isFirstTry) lookUpAlert(body.id).catch(() => onNoConnection(content));
+    }
   }
 
   function findProblem(): SendProblem | null {
