@@ -9,7 +9,8 @@ export const MAX_NOTE_LENGTH = 1000;
 export const REPEAT_AFTER_SECONDS = 60;
 export const REMIND_AFTER_SECONDS = 180;
 /** An older fix is called "last known". */
-export const CURRENT_FIX_SECONDS = 60;
+const CURRENT_FIX_SECONDS = 60;
+const VAGUE_FIX_METRES = 100;
 
 export const alertStatus = z.enum(['safe', 'help_needed']);
 export type AlertStatus = z.infer<typeof alertStatus>;
@@ -29,6 +30,7 @@ export const newAlert = z
     lng: longitude.nullish(),
     /** The fix's age, not its time: phone clocks are wrong. */
     ageMs: z.number().min(0).optional(),
+    accuracyM: z.number().min(0).nullish(),
   })
   .refine(({ lat, lng }) => (lat == null) === (lng == null), {
     path: ['lat'],
@@ -41,12 +43,27 @@ export const alertPlace = z.object({
   /** A street address, or the area around the point. */
   address: z.string().nullable(),
   point: point.nullable(),
+  accuracyM: z.number().nullish(),
+  /** Given beside a fix that may be at home, when that cannot be told for sure. */
+  homeAddress: z.string().nullish(),
   /** How old the fix was when the alert was sent. */
   ageSeconds: z.number(),
 });
 export type AlertPlace = z.infer<typeof alertPlace>;
 
-export const formatPoint = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+const formatPoint = ({ lat, lng }: Point) => `${lat.toFixed(5)}, ${lng.toFixed(5)}`;
+
+export const isVague = (accuracyM: number | null | undefined) =>
+  (accuracyM ?? 0) > VAGUE_FIX_METRES;
+
+/** To be read out. A vague fix says how far off it may be. */
+export function coordinatesOf({ point: at, accuracyM }: AlertPlace) {
+  const margin = accuracyM && isVague(accuracyM) ? ` (+/- ${Math.round(accuracyM)} m)` : '';
+  return at && formatPoint(at) + margin;
+}
+
+export const sourceOfFix = (ageSeconds: number) =>
+  ageSeconds <= CURRENT_FIX_SECONDS ? 'current' : 'last_known';
 
 /** Opens the phone's maps app, or the browser where there is none. */
 export function mapLink({ point: at, address }: Pick<AlertPlace, 'point' | 'address'>) {
@@ -120,6 +137,9 @@ export const receivedAlert = receivedSummary.extend({
   otherAnswers: z.array(z.object({ label: z.string(), answer })),
 });
 export type ReceivedAlert = z.infer<typeof receivedAlert>;
+
+export const emergencyCalled = ({ myAnswer, otherAnswers }: ReceivedAlert) =>
+  [myAnswer, ...otherAnswers.map((other) => other.answer)].includes('called_emergency');
 
 export const alertOverview = z.object({
   latest: sentAlert.nullable(),

@@ -6,6 +6,8 @@ import { fakeLocation } from '@testing/fakes/expo-location';
 import { fakeSms } from '@testing/fakes/expo-sms';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { useConnection } from '@/stores/connection';
+
 const world = setUpServer();
 
 const press = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
@@ -49,9 +51,7 @@ test('after a cold start with no signal, the composer is filled and nothing is s
   ]);
 
   act(() => network.restore());
-  await waitFor(() =>
-    expect(screen.queryByText('You are offline', { includeHiddenElements: true })).toBeNull(),
-  );
+  await waitFor(() => expect(useConnection.getState().isOnline).toBe(true));
   expect(network.calls('POST /alerts')).toEqual([]);
   await press('Try again');
   await screen.findByText('SMS sent');

@@ -1,7 +1,8 @@
 import {
   type AlertPlace,
   answer,
-  formatPoint,
+  coordinatesOf,
+  emergencyCalled,
   mapLink,
   type ReceivedAlert,
 } from '@repair/contract/alerts';
@@ -25,7 +26,9 @@ h2{margin:0 0 .25rem;font-size:.9375rem;color:var(--muted)}
 p,ul,blockquote{margin:0}
 blockquote{margin-top:.75rem;padding-left:.75rem;border-left:3px solid #fff;white-space:pre-line}
 ul{padding-left:1.25rem}
-.address{font-size:1.375rem;font-weight:700;line-height:1.25}
+.standing,p+h2{margin-top:.75rem}
+.standing{font-weight:600}
+.address{font-size:1.25rem;font-weight:700;line-height:1.25}
 .quiet,footer{color:var(--muted);font-size:.9375rem}
 button+.quiet{margin-top:.5rem}
 button,.button{display:flex;align-items:center;justify-content:center;gap:.5rem;width:100%;min-height:3.5rem;margin-top:.5rem;padding:.5rem;border:1px solid var(--muted);border-radius:.75rem;background:none;color:var(--text);font:inherit;font-weight:600;text-decoration:none;cursor:pointer}
@@ -48,21 +51,21 @@ if((reply.ok||reply.status==404)&&main.innerHTML!=shown){shown=main.innerHTML;do
 const say = (key: string, values?: Record<string, unknown>) =>
   translate(`alerts:page.${key}`, values);
 
-function placeSection(place: AlertPlace | null) {
-  if (!place) return html`<section><p>${say('no_place')}</p></section>`;
-  const coordinates = place.point && formatPoint(place.point);
-  return html`<section>
-    <h2>${say(`place.${place.source}`, { age: describeAge(place.ageSeconds) })}</h2>
+function describePlace(place: AlertPlace | null) {
+  if (!place) return html`<p>${say('no_place')}</p>`;
+  const coordinates = coordinatesOf(place);
+  return html`<h2>${say(`place.${place.source}`, { age: describeAge(place.ageSeconds) })}</h2>
     <p class="address">${place.address ?? coordinates}</p>
     ${place.address && coordinates && html`<p class="quiet">${coordinates}</p>`}
-    <a class="button" href="${mapLink(place)}" rel="noreferrer">${say('map')}</a>
-  </section>`;
+    ${
+      place.homeAddress &&
+      html`<h2>${say('home')}</h2>
+        <p class="address">${place.homeAddress}</p>`
+    }
+    <a class="button" href="${mapLink(place)}" rel="noreferrer">${say('map')}</a>`;
 }
 
-function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert, number: string) {
-  const called = [myAnswer, ...otherAnswers.map((other) => other.answer)].includes(
-    'called_emergency',
-  );
+function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert) {
   const buttons = answer.options.map(
     (option) =>
       html`<button
@@ -77,11 +80,7 @@ function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert, num
   const others = otherAnswers.map(
     (other) => html`<li>${translate(`alerts:answers.${other.answer}`, { name: other.label })}</li>`,
   );
-  return html`<section>
-      <p>${say(called ? 'called' : 'not_called')}</p>
-      <a class="button call" href="tel:${number}">${say('call', { number })}</a>
-    </section>
-    <section id="answer">
+  return html`<section id="answer">
       <h2>${say('answer_prompt')}</h2>
       <form method="post">
         ${buttons}
@@ -110,14 +109,20 @@ export function answerPage(
     name,
   });
   const age = describeAge(alert.ageSeconds);
+  const number = settings.emergencyNumber;
   const texts = contact.opted_out ? 'allow' : 'stop';
   const body = html`<header class="${alert.status}">
       <h1>${title}</h1>
       <p>${say(alert.ageSeconds < MINUTE ? 'sent_now' : 'sent_ago', { age })}</p>
       ${alert.note && html`<blockquote dir="auto">${alert.note}</blockquote>`}
+      ${alert.open && html`<p class="standing">${say(emergencyCalled(alert) ? 'called' : 'not_called')}</p>`}
+      ${alert.allClear && html`<p class="standing">${say('over')}</p>`}
     </header>
-    ${alert.allClear && html`<section><p>${say('over')}</p></section>`} ${placeSection(alert.place)}
-    ${alert.open && helpSections(alert, settings.emergencyNumber)}
+    <section>
+      ${describePlace(alert.place)}
+      ${alert.open && html`<a class="button call" href="tel:${number}">${say('call', { number })}</a>`}
+    </section>
+    ${alert.open && helpSections(alert)}
     <footer id="texts">
       <p>${say(contact.opted_out ? 'texts_stopped' : 'why', { name })}</p>
       <form method="post">

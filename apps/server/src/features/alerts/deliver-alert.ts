@@ -8,7 +8,7 @@ import { addSeconds, HOUR } from '#platform/clock';
 import type { Context } from '#platform/context';
 import type { Work } from '#platform/work';
 
-import { nameOf, randomCode, refresh } from './basics';
+import { ageOf, nameOf, randomCode, refresh } from './basics';
 import { spendText } from './budgets';
 import { contactsOf, type KnownContact } from './contacts';
 import { saveDeliveries, type Tag, topicFor } from './deliveries';
@@ -61,6 +61,7 @@ export async function queueAlert(
   const wording = composeAlert(alert, {
     senderName: nameOf(await loadUser(work, alert.user_id)),
     reminder,
+    ageSeconds: ageOf(work, alert),
     sampleLink: linkFor(randomCode(TOKEN_LENGTH)),
   });
 

@@ -1,4 +1,4 @@
-import { type AlertPlace, CURRENT_FIX_SECONDS, type NewAlert } from '@repair/contract/alerts';
+import { type AlertPlace, isVague, type NewAlert, sourceOfFix } from '@repair/contract/alerts';
 import { distanceMetres } from '@repair/contract/geo';
 
 import type { UserRow } from '#features/accounts/tables';
@@ -8,6 +8,7 @@ import type { Context } from '#platform/context';
 
 /** About what a phone's fix wanders by indoors. */
 const AT_HOME_METRES = 50;
+const SAME_POSTCODE_METRES = 10_000;
 const OLDEST_USEFUL_FIX_SECONDS = 7 * DAY;
 
 const pointOf = ({ lat, lng }: Pick<NewAlert, 'lat' | 'lng'> = {}) =>
@@ -24,21 +25,28 @@ export async function locateSender(
     .select(['address', 'lat', 'lng', 'precision'])
     .where('owner_id', '=', sender.id)
     .executeTakeFirst();
-  const home = {
-    address: household?.address || sender.address,
-    // The middle of a postcode is nobody's door.
-    point: household?.precision === 'postcode' ? null : pointOf(household),
-  };
+  const homeAddress = household?.address || sender.address || null;
+  const homePoint = pointOf(household);
+  // The middle of a postcode is nobody's door.
+  const door = household?.precision === 'postcode' ? null : homePoint;
   const point = pointOf(given);
   const ageSeconds = Math.round((given.ageMs ?? 0) / 1000);
   if (!point || ageSeconds > OLDEST_USEFUL_FIX_SECONDS) {
-    return home.address ? { source: 'home', ...home, ageSeconds: 0 } : null;
+    return homeAddress
+      ? { source: 'home', address: homeAddress, point: door, ageSeconds: 0 }
+      : null;
   }
-  const atHome = home.point && distanceMetres(home.point, point) <= AT_HOME_METRES;
+
+  const { accuracyM } = given;
+  const fromHome = homePoint ? distanceMetres(homePoint, point) : 0;
+  const isHome = door && !isVague(accuracyM) && fromHome <= AT_HOME_METRES;
+  const mayBeHome = fromHome <= (door ? AT_HOME_METRES : SAME_POSTCODE_METRES) + (accuracyM ?? 0);
   return {
-    source: ageSeconds <= CURRENT_FIX_SECONDS ? 'current' : 'last_known',
-    address: atHome ? home.address : await describeArea(context, point),
+    source: sourceOfFix(ageSeconds),
+    address: isHome ? homeAddress : await describeArea(context, point),
+    homeAddress: mayBeHome && !isHome ? homeAddress : null,
     point,
+    accuracyM,
     ageSeconds,
   };
 }

@@ -63,6 +63,10 @@ test('a text gives the facts first and the link last, and says what its place is
     'Emergency services have not been called.',
     expect.stringMatching(/^Answer or stop texts: http:\S+\/a\/\w{20}$/),
   ]);
+  expect((await linesOf({ ...north(1), accuracyM: 2000 })).slice(1, 3)).toEqual([
+    'Current location: 42.37612, -71.10566 (+/- 2000 m)',
+    `Home address: ${ADDRESS}`,
+  ]);
   expect((await linesOf({}))[1]).toBe(`Home address: ${ADDRESS}`);
   expect((await linesOf({ ...north(1), ageMs: 750_000 }))[1]).toMatch(
     /^Last known location, 12 minutes ago: Cambridge, MA \d{5} \/ 42.37612, -71.10566$/,

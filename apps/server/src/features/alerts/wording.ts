@@ -1,4 +1,4 @@
-import { type AlertPlace, formatPoint } from '@repair/contract/alerts';
+import { type AlertPlace, coordinatesOf, sourceOfFix } from '@repair/contract/alerts';
 import { formatDistanceStrict } from 'date-fns';
 import { SegmentedMessage } from 'sms-segments-calculator';
 
@@ -14,13 +14,18 @@ const SHORTEST_NOTE = 24;
 export const describeAge = (seconds: number) =>
   formatDistanceStrict(0, seconds * 1000, { roundingMethod: 'floor' });
 
-function describePlace(place: AlertPlace | null) {
-  if (!place) return translate('alerts:text.place.unknown');
-  const coordinates = place.source !== 'home' && place.point && formatPoint(place.point);
-  return translate(`alerts:text.place.${place.source}`, {
-    age: describeAge(place.ageSeconds),
-    place: [place.address, coordinates].filter(Boolean).join(' / '),
+function describePlace(place: AlertPlace | null, secondsSinceAlert: number) {
+  if (!place) return [translate('alerts:text.place.unknown')];
+  const atHome = (address: string | null) =>
+    translate('alerts:text.place.home', { place: address });
+  if (place.source === 'home') return [atHome(place.address)];
+  const ageSeconds = place.ageSeconds + secondsSinceAlert;
+  const fix = translate(`alerts:text.place.${sourceOfFix(ageSeconds)}`, {
+    age: describeAge(ageSeconds),
+    // Beside the home address, the area would only take the note's room.
+    place: [!place.homeAddress && place.address, coordinatesOf(place)].filter(Boolean).join(' / '),
   });
+  return place.homeAddress ? [fix, atHome(place.homeAddress)] : [fix];
 }
 
 // Phone keyboards type these by themselves, and one of them more than halves what a text holds.
@@ -56,18 +61,22 @@ function fitNote(note: string, textWith: (note: string) => string) {
 interface Occasion {
   senderName: string;
   reminder: boolean;
+  /** The alert's age: a reminder or a retry goes later. */
+  ageSeconds: number;
   /** Any recipient's link: they are all the same length. */
   sampleLink: string;
 }
 
 /** A text must make sense with no data connection, so the facts come first and the link last. */
-export function composeAlert(alert: AlertRow, { senderName, reminder, sampleLink }: Occasion) {
+export function composeAlert(alert: AlertRow, occasion: Occasion) {
+  const { senderName, reminder, ageSeconds, sampleLink } = occasion;
   const headline = translate(`alerts:headlines.${reminder ? 'reminder' : kindOf(alert)}`, {
     name: plain(senderName),
   });
-  const place = plain(describePlace(alert.place));
+  const place = describePlace(alert.place, ageSeconds).map(plain);
   const warning = alert.status === 'help_needed' && translate('alerts:text.not_called');
-  const body = (note: string) => [place, note && `"${note}"`, warning].filter(Boolean).join('\n');
+  const body = (note: string) =>
+    [...place, note && `"${note}"`, warning].filter(Boolean).join('\n');
   const text = (note: string, link: string) =>
     [headline, body(note), translate(`alerts:text.link.${alert.status}`, { link })].join('\n');
   const note = fitNote(plain(alert.note), (candidate) => text(candidate, sampleLink));

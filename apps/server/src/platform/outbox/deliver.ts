@@ -51,9 +51,10 @@ export async function deliver(
     return { row, state: 'failed', reason: 'push_off' };
   try {
     const state = await withinTimeout(send(context, row));
-    return state === 'sent' || state === 'queued'
-      ? { row, state }
-      : { row, state: 'failed', reason: 'refused' };
+    if (state === 'sent' || state === 'queued') return { row, state };
+    // A wrong gateway password would otherwise go unnoticed.
+    if (row.channel === 'sms') context.log.warn({ message: row.message }, 'text refused');
+    return { row, state: 'failed', reason: 'refused' };
   } catch (err) {
     context.log.warn({ err, channel: row.channel }, 'notifier unreachable');
     const wait = hasFallback ? undefined : RETRY_AFTER_SECONDS[row.attempts - 1];
