@@ -39,10 +39,10 @@ test('acceptance check 3: "We Are Safe" records one push and one SMS as sent', a
   await expect(visibleText(page, 'does not look like a phone number')).toBeVisible();
   await expectAccessible(page, 'network-add');
   await fillContact(page, 'Mum', '(617) 555-0142');
-  await expect(page.getByTestId('contact-Mum')).toContainText('Reached by SMS');
+  await expect(page.getByTestId('contact-Mum')).toContainText('Gets alerts by SMS');
   await button(page, 'Add a contact').click();
   await fillContact(page, 'Ben', ben.phone);
-  await expect(page.getByTestId('contact-Ben')).toContainText('Reached in the app');
+  await expect(page.getByTestId('contact-Ben')).toContainText('Gets alerts in the app');
   await expectAccessible(page, 'network');
 
   await tab(page, 'Home').click();
@@ -87,11 +87,11 @@ test('three browsers: help, an answer from the link, and the all-clear', async (
   await snap(sender, 'help-unanswered');
   await button(link, "I'm on it").click();
   await expect(button(link, "I'm on it")).toHaveAttribute('aria-pressed', 'true');
-  await expect(visibleText(sender, 'Mum is on it')).toBeVisible();
+  await expect(visibleText(sender.getByRole('main'), 'Mum is on it')).toBeVisible();
   await expectAccessible(sender, 'help-answered');
 
   await snap(friend, 'home-call');
-  await button(friend, /^Ada Rivera needs help/).click();
+  await button(friend.getByRole('main'), /^Ada Rivera needs help/).click();
   await expect(visibleText(friend, 'Mum is on it')).toBeVisible();
   await friend.getByRole('radio', { name: "I've called emergency services" }).click();
   await expect(row(sender, 'Ben')).toContainText('Called emergency services');
@@ -142,7 +142,7 @@ test('a first contact is added in place, by invite code, and can leave', async (
   await expect(row(sender, 'Ben')).toContainText('Push sent');
 
   await tab(friend, /^Received/).click();
-  await expect(button(friend, /^Ada Rivera needs help/)).toBeVisible();
+  await expect(button(friend.getByRole('main'), /^Ada Rivera needs help/)).toBeVisible();
   await snap(friend, 'history');
   await tab(friend, 'Contacts').click();
   await snap(friend, 'memberships');

@@ -1,4 +1,4 @@
-import { type AlertPlace, CURRENT_FIX_SECONDS } from '@repair/contract/alerts';
+import { type AlertPlace, sourceOfFix } from '@repair/contract/alerts';
 import { useEffect, useRef, useState } from 'react';
 
 import { useHousehold } from '@/api/household';
@@ -11,14 +11,20 @@ const OLDEST_FIX_MS = 24 * 60 * 60 * 1000;
 
 async function takeFix(ask: boolean) {
   const { fix } = await locate({ waitMs: WAIT_MS, maxAgeMs: OLDEST_FIX_MS, ask });
-  return fix && { point: { lat: fix.lat, lng: fix.lng }, takenAt: Date.now() - fix.ageMs };
+  return fix && { ...fix, takenAt: Date.now() - fix.ageMs };
 }
 
 function placeOf(fix: Awaited<ReturnType<typeof takeFix>>): AlertPlace | null {
   if (!fix) return null;
   const ageSeconds = Math.max(0, Math.round((Date.now() - fix.takenAt) / 1000));
-  const source = ageSeconds <= CURRENT_FIX_SECONDS ? 'current' : 'last_known';
-  return { source, address: null, point: fix.point, ageSeconds };
+  const { lat, lng, accuracyM } = fix;
+  return {
+    source: sourceOfFix(ageSeconds),
+    address: null,
+    point: { lat, lng },
+    accuracyM,
+    ageSeconds,
+  };
 }
 
 /** Starts looking as the sheet opens, so that confirming seldom waits, and never over 3 seconds. */

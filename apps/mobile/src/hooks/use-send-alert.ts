@@ -16,7 +16,11 @@ export function useRepeatCountdown(status: AlertStatus) {
 }
 
 function toBody({ status, note, place }: AlertContent) {
-  const fix = place?.point && { ...place.point, ageMs: place.ageSeconds * 1000 };
+  const fix = place?.point && {
+    ...place.point,
+    accuracyM: place.accuracyM,
+    ageMs: place.ageSeconds * 1000,
+  };
   return { id: newId(), status, note, ...fix };
 }
 

@@ -1,4 +1,4 @@
-import { type AlertPlace, type AlertStatus, formatPoint, mapLink } from '@repair/contract/alerts';
+import { type AlertPlace, type AlertStatus, coordinatesOf, mapLink } from '@repair/contract/alerts';
 
 import { formatDuration } from '@/lib/format';
 import { i18n } from '@/lib/i18n';
@@ -14,15 +14,14 @@ export const placeLabel = (place: AlertPlace | null) =>
     age: formatDuration(place?.ageSeconds ?? 0),
   });
 
-export const placeDetail = ({ address, point }: AlertPlace) =>
-  [address, point && formatPoint(point)].filter(Boolean).join('\n');
-
 /** An alert as a text from the sender's own phone. */
 export const ownText = ({ status, note, place }: AlertContent) =>
   [
     i18n.t(`alerts:own_text.${status}`),
     placeLabel(place),
-    place && placeDetail(place),
+    place?.address,
+    place && coordinatesOf(place),
+    place?.homeAddress && i18n.t('alerts:place.home_is', { address: place.homeAddress }),
     note.trim(),
     status === 'help_needed' && i18n.t('alerts:not_called'),
     place && mapLink(place),

@@ -41,7 +41,7 @@ export function AlertCard({ alert, hint }: AlertCardProps) {
   const isPast = alert.status === 'help_needed' && !alert.open;
   const state = isPast ? 'past_help' : alert.status;
   const myAnswer = alert.open && received?.myAnswer && t(`answers.own.${received.myAnswer}`);
-  const excerpt = alert.note.length > 90 ? `${alert.note.slice(0, 80).trimEnd()}…` : alert.note;
+  const excerpt = alert.note.replace(/^(.{80}).{10,}$/su, '$1…');
 
   return (
     <ListRow
@@ -51,6 +51,7 @@ export function AlertCard({ alert, hint }: AlertCardProps) {
           : t(`sent.titles.${state}`)
       }
       hint={[hint ?? (myAnswer || excerpt), formatWhen(alert.createdAt)].filter(Boolean).join('\n')}
+      tone={alert.open ? tone : undefined}
       leading={<IconDisc as={icon} tone={isPast ? 'primary' : tone} solid={alert.open} />}
       onPress={() => router.push(received ? `/alerts/received/${alert.id}` : `/alerts/${alert.id}`)}
       className={cn(

@@ -1,4 +1,9 @@
-import { type AlertPlace, type AlertSummary, formatPoint, mapLink } from '@repair/contract/alerts';
+import {
+  type AlertPlace,
+  type AlertSummary,
+  coordinatesOf,
+  mapLink,
+} from '@repair/contract/alerts';
 import { openURL } from 'expo-linking';
 import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
@@ -54,7 +59,7 @@ export function AlertHead({ alert, title, ageSeconds, children }: AlertHeadProps
 
 export function PlaceCard({ place, withMap }: { place: AlertPlace | null; withMap?: boolean }) {
   const { t } = useTranslation('alerts');
-  const coordinates = place?.point && formatPoint(place.point);
+  const coordinates = place && coordinatesOf(place);
   const openMap = (to: AlertPlace) =>
     openURL(mapLink(to)).catch(() => showToast({ title: t('place.no_maps'), tone: 'danger' }));
   return (
@@ -74,6 +79,9 @@ export function PlaceCard({ place, withMap }: { place: AlertPlace | null; withMa
           </Text>
         ) : null}
       </View>
+      {place?.homeAddress ? (
+        <Text selectable>{t('place.home_is', { address: place.homeAddress })}</Text>
+      ) : null}
       {place && withMap ? (
         <Button
           label={t('place.open_map')}

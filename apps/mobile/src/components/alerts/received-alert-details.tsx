@@ -1,4 +1,4 @@
-import { answer, type ReceivedAlert } from '@repair/contract/alerts';
+import { answer, emergencyCalled, type ReceivedAlert } from '@repair/contract/alerts';
 import { useTranslation } from 'react-i18next';
 
 import { useAnswerAlert } from '@/api/alerts';
@@ -60,7 +60,6 @@ function Answers({ alert }: { alert: ReceivedAlert }) {
 export function ReceivedAlertDetails(props: { alert: ReceivedAlert; fetchedAt: number }) {
   const { alert, fetchedAt } = props;
   const { t } = useTranslation('alerts');
-  const given = [alert.myAnswer, ...alert.otherAnswers.map((other) => other.answer)];
   return (
     <>
       <AlertHead
@@ -71,7 +70,7 @@ export function ReceivedAlertDetails(props: { alert: ReceivedAlert; fetchedAt: n
         })}
       >
         {alert.allClear ? <Text variant="label">{t('received.over')}</Text> : null}
-        {alert.open && !given.includes('called_emergency') ? (
+        {alert.open && !emergencyCalled(alert) ? (
           <Text variant="label">{t('not_called')}</Text>
         ) : null}
       </AlertHead>

@@ -1,6 +1,8 @@
-import type { SentAlert } from '@repair/contract/alerts';
+import { bringsHelp, type SentAlert } from '@repair/contract/alerts';
 import { router } from 'expo-router';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import UserCheck from 'lucide-react-native/icons/user-check';
 import Wrench from 'lucide-react-native/icons/wrench';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +12,8 @@ import { useRetryAlert } from '@/api/alerts';
 import { Banner, ErrorBanner } from '@/components/common/banner';
 import { EmergencyDialButton } from '@/components/common/emergency-dial-button';
 import { Button } from '@/components/ui/button';
-import { RowGroup, Section } from '@/components/ui/card';
+import { Card, RowGroup, Section } from '@/components/ui/card';
+import { IconDisc } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useOwnText } from '@/hooks/use-own-text';
@@ -59,6 +62,7 @@ export function SentAlertDetails({ alert, fetchedAt }: { alert: SentAlert; fetch
   const ageSeconds = useAgeSeconds(alert, fetchedAt);
   const { open, replacedBy, status } = alert;
   const progress = open && !alert.unanswered ? describeProgress(alert) : undefined;
+  const helped = alert.recipients.some(({ answer }) => bringsHelp(answer));
   useEffect(() => {
     if (progress) announce(progress);
   }, [progress]);
@@ -69,13 +73,20 @@ export function SentAlertDetails({ alert, fetchedAt }: { alert: SentAlert; fetch
         alert={alert}
         ageSeconds={ageSeconds}
         title={t(`sent.titles.${status === 'safe' || open ? status : 'past_help'}`)}
-      >
-        {progress ? (
-          <Text variant="strong" className="text-lg">
+      />
+      {progress ? (
+        <Card tone={helped ? 'success' : undefined} className="flex-row items-center">
+          <IconDisc
+            as={helped ? UserCheck : Hourglass}
+            tone={helped ? 'success' : 'warning'}
+            solid={helped}
+            size={48}
+          />
+          <Text variant="strong" tone={helped ? 'success' : 'heading'} className="flex-1 text-lg">
             {progress}
           </Text>
-        ) : null}
-      </AlertHead>
+        </Card>
+      ) : null}
       {alert.unanswered ? (
         <View className="gap-2">
           <Banner

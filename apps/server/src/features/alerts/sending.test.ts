@@ -73,6 +73,18 @@ test('a text gives the facts first and the link last, and says what its place is
   );
 });
 
+test('a home known only by its postcode is named beside a fix nearby, and never pinned', async () => {
+  const { ada, mum } = await family(world);
+  await ada.call(householdRoutes.save, { body: { address: ADDRESS } });
+  expect((await sendAlert(ada, 'safe')).place).toMatchObject({ source: 'home', point: null });
+  await sendAlert(ada, 'help_needed', HOME);
+  const { text } = (await world.sent(mum.phone)).at(-1);
+  expect(text).toContain(`Current location: 42.36713, -71.10566\nHome address: ${ADDRESS}`);
+  expect((await world.stranger.fetch(linkIn(text))).text).toContain(ADDRESS);
+  await world.advance(MINUTE);
+  expect((await sendAlert(ada, 'safe', north(50))).place.homeAddress).toBeNull();
+});
+
 test.each([
   [
     'a long note',
