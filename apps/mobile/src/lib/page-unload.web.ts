@@ -1,5 +1,0 @@
-export function warnBeforeUnload() {
-  const warn = (event: Event) => event.preventDefault();
-  addEventListener('beforeunload', warn);
-  return () => removeEventListener('beforeunload', warn);
-}
