@@ -142,6 +142,7 @@ test('with the API unreachable, the profile and QR code show, and both papers sc
   const ada = await owner(world);
   const page = await open(ada, '/household');
   await expect(code(page)).toBeVisible();
+  await expect(visibleText(page, /^Demo: /)).toBeVisible();
   await setReachable(page, false);
   await page.reload();
   await expect(visibleText(page, /^Showing the copy from /)).toBeVisible();

@@ -1,2 +1,3 @@
+import '@/lib/browser-exits';
 import '@/services/background';
 import 'expo-router/entry';

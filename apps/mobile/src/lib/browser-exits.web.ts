@@ -1,20 +1,24 @@
 import type { Stop } from './listeners';
 
+let interceptBack: ((event: Event) => void) | undefined;
+
+// The app's entry loads this first, so that it hears Back before the router does. The router
+// answers by resetting all its screens, which no screen can refuse.
+addEventListener('popstate', (event) => interceptBack?.(event));
+
 /** Has the browser ask before a reload or a close, and turns its Back button into `onBack`. */
 export function guardBrowserExits(onBack: () => void): Stop {
-  const guard = new AbortController();
-  const options = { capture: true, signal: guard.signal };
+  const warn = (event: Event) => event.preventDefault();
   let undoing = false;
-
-  // The router answers Back by resetting all its screens, which no screen can refuse.
-  function undoBack(event: Event) {
+  interceptBack = (event) => {
     event.stopImmediatePropagation();
     undoing = !undoing;
     if (undoing) history.forward();
     else onBack();
-  }
-
-  addEventListener('popstate', undoBack, options);
-  addEventListener('beforeunload', (event) => event.preventDefault(), options);
-  return () => guard.abort();
+  };
+  addEventListener('beforeunload', warn);
+  return () => {
+    interceptBack = undefined;
+    removeEventListener('beforeunload', warn);
+  };
 }

@@ -1,5 +1,7 @@
 import type { householdRoutes } from '@repair/contract/household';
+import { sql } from 'kysely';
 
+import { createBatcher } from '#platform/batcher';
 import type { Context } from '#platform/context';
 import { sendPage } from '#platform/http/page';
 import type { Call } from '#platform/http/routes';
@@ -11,17 +13,23 @@ import { deadCodePage, responderPage } from './responder-page';
 import type { HouseholdRow } from './tables';
 import { publicView } from './views';
 
-const findByToken = ({ db }: Context, token: string) =>
-  TOKEN_FORM.test(token)
-    ? db.selectFrom('households').selectAll().where('qr_token', '=', token).executeTakeFirst()
-    : undefined;
+async function findByTokens({ db }: Context, tokens: string[]) {
+  const homes = await db
+    .selectFrom('households')
+    .selectAll()
+    .where('qr_token', '=', sql<string>`any(${tokens})`)
+    .execute();
+  const byToken = new Map(homes.map((home) => [home.qr_token, home]));
+  return tokens.map((token) => byToken.get(token));
+}
 
-/** A live code costs one indexed read. */
+/** A live code costs one indexed read, which readers who arrive together share. */
 export function createCodeOpener(context: Context, onScan: (home: HouseholdRow) => void) {
+  const findByToken = createBatcher((tokens: string[]) => findByTokens(context, tokens));
   const countRead = createReadLimit(context);
 
   return async ({ params, caller, request, reply }: Call<typeof householdRoutes.responder>) => {
-    const home = await findByToken(context, params.token);
+    const home = TOKEN_FORM.test(params.token) && (await findByToken(params.token));
     if (!home) {
       await spend(context, DEAD_CODES_PER_CLIENT, request.ip);
       return sendPage(reply.status(404), deadCodePage(context.settings));
