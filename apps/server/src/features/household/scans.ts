@@ -1,3 +1,5 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import { sql } from 'kysely';
 
 import { createBatcher } from '#platform/batcher';
@@ -12,6 +14,8 @@ const SCANS_KEPT = 20;
 // A crew reloading the page is one visit.
 const SAME_VISIT_SECONDS = MINUTE;
 const QUIET_SECONDS = 10 * MINUTE;
+// Under a crowd, fewer and fuller writes leave the database to the readers.
+const REST_BETWEEN_WRITES_MS = 25;
 
 async function recordScans(work: Work, ids: string[]) {
   const { now } = work;
@@ -27,14 +31,14 @@ async function recordScans(work: Work, ids: string[]) {
     announceChange(work, userId);
     if (notify) work.notify({ userId, message: 'household:notices.scanned', link: '/household' });
   }
-  return [];
 }
 
 /** Records scans behind the page's back: a reader never waits for the write, or fails with it. */
 export function createScanLog(context: Context) {
-  const write = createBatcher((ids: string[]) =>
-    transact(context, (work) => recordScans(work, ids)),
-  );
+  const write = createBatcher(async (ids: string[]) => {
+    await transact(context, (work) => recordScans(work, ids));
+    return pause(REST_BETWEEN_WRITES_MS, []);
+  });
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   return {
