@@ -9,7 +9,10 @@ export function useLeaveGuard(unsaved: boolean) {
   const navigation = useNavigation();
   const [heldBack, setHeldBack] = useState<NavigationAction>();
   usePreventRemove(unsaved, ({ data }) => setHeldBack(data.action));
-  useEffect(() => (unsaved ? guardBrowserExits(navigation.goBack) : undefined), [unsaved, navigation]);
+  useEffect(
+    () => (unsaved ? guardBrowserExits(navigation.goBack) : undefined),
+    [unsaved, navigation],
+  );
 
   return {
     asking: heldBack !== undefined,

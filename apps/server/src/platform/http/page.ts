@@ -25,6 +25,7 @@ h1{font-size:1.75rem;line-height:1.2;margin:.5rem 0}
 .demo{margin:0 0 .5rem;color:var(--muted);font-size:.875rem}
 .button{display:block;width:100%;padding:1rem;border:0;border-radius:.75rem;background:#334155;color:#fff;font:inherit;font-weight:600;text-align:center;text-decoration:none}
 .button.danger{background:#dc2626}
+@page{margin:15mm}
 @media print{:root{--page:#fff;--text:#000;--muted:#333;--line:#777}body{max-width:none;padding:0}}`;
 
 const POLICY =

@@ -71,7 +71,8 @@ export function useProfileEditor(opened: Household | null, suggestedAddress: str
     // A code that is newer than the one this edit began with need not be replaced again.
     const regenerateQr = answers.regenerateQr && theirs.qrEdition === over?.qrEdition;
     // Nothing to settle: most likely an earlier try, whose reply was lost, did arrive.
-    if (changedParts(mine, theirs).length === 0) return send({ draft: mine, over: theirs, regenerateQr });
+    if (changedParts(mine, theirs).length === 0)
+      return send({ draft: mine, over: theirs, regenerateQr });
     const onAnswer = answering((keepMine) => {
       const draft = mergeEdits({ base, mine, theirs });
       setSaved(theirs);
