@@ -1,5 +1,5 @@
 import type { Technician } from '@repair/contract/technicians';
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { Controller, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +14,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DateField } from '@/components/ui/date-field';
 import { FieldError } from '@/components/ui/field-error';
 import { FormTextField } from '@/components/ui/form-fields';
+import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { formatDistance, locale } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -26,8 +27,6 @@ const PRICES = [
   { name: 'hourlyRateMinor', label: 'fields.hourly_rate' },
 ] as const;
 
-const leave = () => goBack('/work');
-
 export function DetailsForm({ technician }: { technician: Technician | null }) {
   const { t } = useTranslation(['technician', 'common']);
   const { currency } = useService();
@@ -37,19 +36,22 @@ export function DetailsForm({ technician }: { technician: Technician | null }) {
   const { control } = form;
   const { isDirty, errors } = useFormState({ control });
   const radiusKm = readRadius(useWatch({ control, name: 'radiusKm' }));
-  const [leaving, setLeaving] = useState(false);
+  const isSaved = saveTechnician.isSuccess;
+  const guard = useLeaveGuard(isDirty && !isSaved);
   const hasErrors = Object.keys(errors).length > 0;
+  const save = form.submit(saveTechnician.mutateAsync);
 
-  const save = form.submit(async (details) => {
-    await saveTechnician.mutateAsync(details);
+  // In an effect, so that the guard has let go before the screen is left.
+  useEffect(() => {
+    if (!isSaved) return;
     showToast({ title: t('form.saved') });
-    leave();
-  });
+    goBack('/work');
+  }, [isSaved, t]);
 
   return (
     <Screen
       title={t('form.title')}
-      onBack={isDirty ? () => setLeaving(true) : leave}
+      backTo="/work"
       footer={
         <>
           <FieldError message={form.failure ?? (hasErrors ? t('form.check') : undefined)} />
@@ -128,13 +130,13 @@ export function DetailsForm({ technician }: { technician: Technician | null }) {
         </Card>
       </Section>
       <ConfirmSheet
-        open={leaving}
+        open={guard.asking}
         tone="danger"
         title={t('form.discard.title')}
         confirmLabel={t('form.discard.confirm')}
         cancelLabel={t('form.discard.keep')}
-        onConfirm={leave}
-        onClose={() => setLeaving(false)}
+        onConfirm={guard.leave}
+        onClose={guard.stay}
       />
     </Screen>
   );
