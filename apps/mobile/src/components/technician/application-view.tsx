@@ -1,4 +1,5 @@
 import type { Technician } from '@repair/contract/technicians';
+import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Ban from 'lucide-react-native/icons/ban';
 import CircleX from 'lucide-react-native/icons/circle-x';
@@ -7,7 +8,6 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useDestinations } from '@/components/shell/use-destinations';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
@@ -72,7 +72,6 @@ interface StandingCardProps {
 
 function StandingCard({ standing, reason }: StandingCardProps) {
   const { t } = useTranslation('technician');
-  const chats = useDestinations().find(({ name }) => name === 'chats');
   const { icon, tone } = LOOKS[standing];
   return (
     <Card aria-live="polite">
@@ -84,8 +83,12 @@ function StandingCard({ standing, reason }: StandingCardProps) {
       </View>
       {reason ? <Text variant="strong">{t('vetting.reason', { reason })}</Text> : null}
       <Text>{t(`vetting.${standing}.message`)}</Text>
-      {tone === 'danger' && chats ? (
-        <Button variant="outline" label={t('vetting.ask_support')} onPress={chats.open} />
+      {tone === 'danger' ? (
+        <Button
+          variant="outline"
+          label={t('vetting.ask_support')}
+          onPress={() => router.push('/threads/support')}
+        />
       ) : null}
     </Card>
   );
