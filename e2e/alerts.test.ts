@@ -1,6 +1,12 @@
 import { alertRoutes } from '@repair/contract/alerts';
 import { householdRoutes } from '@repair/contract/household';
-import { addContact, family, linkSentTo, personWithApp } from '@repair/server/testing/alerts';
+import {
+  addContact,
+  family,
+  linkSentTo,
+  personWithApp,
+  sendAlert,
+} from '@repair/server/testing/alerts';
 import { HOME } from '@repair/server/testing/world';
 
 import {
@@ -117,6 +123,9 @@ test('three browsers: help, an answer from the link, and the all-clear', async (
   await expect(row(sender, 'Mum')).toContainText('SMS failed: they opted out');
   await expect(button(sender, 'Text from my phone')).toBeVisible();
   await snap(sender, 'help-opted-out');
+  await button(link, 'Allow texts again').click();
+  await button(sender, 'Retry failed').click();
+  await expect(row(sender, 'Mum')).toContainText('SMS sent');
 });
 
 test('a first contact is added in place, by invite code, and can leave', async ({
@@ -177,4 +186,24 @@ test('offline, an alert is "Not sent" and goes to the SMS composer', async ({ wo
   await setReachable(page, true);
   await expect(visibleText(page, 'You are offline')).toBeHidden();
   expect((await ada.call(alertRoutes.list)).items).toEqual([]);
+});
+
+test('a text still queued after 30 s is offered to the SMS composer', async ({ world, open }) => {
+  const { ada } = await family(world);
+  const { id } = await sendAlert(ada, 'safe');
+  const page = await open(ada);
+  // The demo's Notifier never leaves a text queued.
+  await page.route(`${world.url}/alerts/${id}`, async (route) => {
+    const json = await (await route.fetch()).json();
+    json.recipients[1].state = json.deliveries[1].state = 'queued';
+    await route.fulfill({ json: { ...json, ageSeconds: 0 } });
+  });
+  await page.clock.install();
+  await page.goto(`/app/alerts/${id}`);
+  await expect(row(page, 'Mum')).toContainText('SMS queued');
+  await expect(button(page, 'Text from my phone')).toBeHidden();
+  await page.clock.fastForward(30_000);
+  await expect(visibleText(page.getByRole('main'), 'Not sent to Mum')).toBeVisible();
+  await expect(button(page, 'Text from my phone')).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });
