@@ -1,6 +1,6 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { addSeconds, HOUR } from '#platform/clock';
+import { addSeconds, DAY, HOUR } from '#platform/clock';
 import { transact } from '#platform/work';
 import { hang, unreachable, withScriptedNotifier } from '#testing/scripted-notifier';
 import { START_TIME, useTestServer } from '#testing/test-server';
@@ -96,4 +96,11 @@ test('a delayed notice waits, lets later ones pass, and can be dropped', async (
   await transact(world.context, (work) => dropWaiting(work, ['test:1'], 'read'));
   await world.advance(1);
   expect(await outcomes()).toEqual(['sms sent', 'sms failed read', 'sms sent']);
+});
+
+test('a settled notice is forgotten after a day', async () => {
+  await queue(saying('private'));
+  expect(await outcomes()).toEqual(['sms sent']);
+  await world.advance(DAY + 1);
+  expect(await outcomes()).toEqual([]);
 });
