@@ -20,7 +20,7 @@ export function NeedHelpButton() {
         <Icon as={Siren} size={30} tone="on-fill" />
       </View>
       <View className="flex-1">
-        <Text tone="on-fill" capped className="text-2xl font-bold">
+        <Text tone="on-fill" capped className="text-2xl font-bold web:text-[min(1.5rem,28px)]">
           {t('need_help.title')}
         </Text>
         <Text tone="on-fill" capped className="font-medium">

@@ -36,7 +36,7 @@ export function CategoryStep({ chosen }: { chosen: Category | undefined }) {
             label={t(`categories:${category}`)}
             onPress={() => pick(category)}
             className={cn(
-              'min-h-[4.5rem] min-w-[8.5rem] shrink grow flex-row items-center gap-2.5 rounded-xl border px-2.5 py-2',
+              'min-h-18 min-w-[8.5rem] shrink grow flex-row items-center gap-2.5 rounded-xl border px-2.5 py-2',
               hasLargeText ? 'basis-full' : 'basis-[45%]',
               category === chosen ? 'border-info-ink bg-info-wash' : 'border-line bg-card',
             )}

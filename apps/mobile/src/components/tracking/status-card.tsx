@@ -25,7 +25,7 @@ export function StatusCard({ request }: { request: TimedRequest }) {
     <Card testID="status-card">
       <View className="flex-row items-center gap-3">
         <IconDisc as={statusIcons[status]} tone={statusTones[status]} size={48} solid />
-        <Heading size="lg" className="flex-1" testID="headline">
+        <Heading size="lg" className="min-w-0 flex-1" testID="headline">
           {headline}
         </Heading>
       </View>

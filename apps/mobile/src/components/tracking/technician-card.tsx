@@ -39,7 +39,7 @@ export function TechnicianCard({ technician, doorCode }: TechnicianCardProps) {
         <Avatar name={name} size={56} tone="info" />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-            <Heading className="shrink">{name}</Heading>
+            <Heading className="max-w-full">{name}</Heading>
             <StatusPill tone="success" icon={BadgeCheck} label={t('technician.vetted')} />
           </View>
           <Text variant="small" tone="body">
