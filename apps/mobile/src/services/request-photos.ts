@@ -1,13 +1,10 @@
 import { uploadPhoto } from '@/api/photos';
 import { refreshQueries } from '@/api/query-client';
+import type { DraftPhoto } from '@/lib/photos/draft-photo';
 import { releaseFile } from '@/lib/storage/kept-files';
 import { defineUnsentKind } from '@/services/unsent';
 
-/** A photo on this device. It is plain data, so it can sit in a stored draft. */
-export interface DraftPhoto {
-  id: string;
-  file: string;
-}
+export type { DraftPhoto };
 
 export const unsentPhotos = defineUnsentKind<{ requestId: string }>(
   'request_photo',
