@@ -1,4 +1,5 @@
 import type { Stop } from '@/lib/listeners';
+import { followChats } from '@/services/chat';
 import { shareLocationOnDuty } from '@/services/duty/share-location';
 import { keepHouseholdCopy } from '@/services/household-copy';
 import { keepUserCurrent, refreshOnFrames } from '@/services/live-data';
@@ -17,6 +18,7 @@ export const SIGNED_IN_SERVICES: (() => Stop)[] = [
   keepHouseholdCopy,
   startSendingUnsent,
   unsentPhotos.start,
+  followChats,
   showNotices,
   keepDeviceRegistered,
   shareLocationOnDuty,

@@ -1,6 +1,7 @@
 import { router, usePathname, useSegments } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
+import { useUnreadCount } from '@/api/threads';
 import { useUser } from '@/stores/session';
 
 import { type Destination, destinationsOf, pathOf } from './destinations';
@@ -13,7 +14,7 @@ export function useDestinations() {
   const user = useUser();
   const pathname = usePathname();
   const segments: string[] = useSegments();
-  const counts: Partial<Record<Destination['name'], number>> = {};
+  const counts: Partial<Record<Destination['name'], number>> = { chats: useUnreadCount() };
   // From a stacked screen, navigating would put a second set of tabs on top of it.
   const go = segments.includes('(tabs)') ? router.navigate : router.dismissTo;
 

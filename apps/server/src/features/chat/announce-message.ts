@@ -1,5 +1,8 @@
+import { sql } from 'kysely';
+
 import { recordSupportAction } from '#features/support-items/actions';
-import { closeSupportItems, openSupportItem, supportAgentIds } from '#features/support-items/items';
+import { closeSupportItems, openSupportItem } from '#features/support-items/items';
+import { addSeconds, MINUTE } from '#platform/clock';
 import { maskContacts } from '#platform/masking/mask-contacts';
 import { translate } from '#platform/texts';
 import type { Work } from '#platform/work';
@@ -8,6 +11,10 @@ import type { Membership } from './membership';
 import { messageView, type NamedMessageRow } from './views';
 
 const PREVIEW_LENGTH = 140;
+const LIKELY_LOOKING_SECONDS = MINUTE;
+const TIME_TO_READ_SECONDS = 4;
+
+export const pushTopic = (threadId: string, userId: string) => `chat:${threadId}:${userId}`;
 
 function previewOf(body: string) {
   const characters = [...body.replace(/\s+/g, ' ')];
@@ -21,10 +28,20 @@ export function publishMessage(work: Work, row: NamedMessageRow, readerId: strin
   work.publish(readerId, { type: 'message.new', threadId: row.thread_id, message });
 }
 
-/** An open socket does not mean that anyone is looking. The app keeps quiet if its chat is open. */
-function push(work: Work, sender: Membership, row: NamedMessageRow) {
+/**
+ * An open socket does not mean that anyone is looking. For someone who has just been reading, the
+ * push waits a few seconds, and reading the message drops it.
+ */
+async function push(work: Work, sender: Membership, row: NamedMessageRow) {
   const userId = sender.side === 'owner' ? sender.technicianId : sender.ownerId;
   if (!userId) return;
+  const justRead = await work.db
+    .selectFrom('thread_reads')
+    .select('position')
+    .where('user_id', '=', userId)
+    .where('thread_id', '=', row.thread_id)
+    .where('read_at', '>', addSeconds(work.now, -LIKELY_LOOKING_SECONDS))
+    .executeTakeFirst();
   const name =
     sender.side === 'agent'
       ? translate('chat:senders.support')
@@ -36,6 +53,8 @@ function push(work: Work, sender: Membership, row: NamedMessageRow) {
     link: `/threads/${row.thread_id}`,
     channel: 'messages',
     aboutUserId: row.sender_id,
+    topic: pushTopic(row.thread_id, userId),
+    notBefore: justRead && addSeconds(work.now, TIME_TO_READ_SECONDS),
   });
 }
 
@@ -60,8 +79,9 @@ export async function announceMessage(work: Work, sender: Membership, row: Named
   if (sender.technicianId) readers.add(sender.technicianId);
   if (sender.kind === 'support') {
     await updateSupportQueue(work, sender, row);
-    for (const agentId of await supportAgentIds(work)) readers.add(agentId);
+    const agents = await work.db.selectFrom('users').select('id').where('role', '=', sql.lit('support')).execute();
+    for (const agent of agents) readers.add(agent.id);
   }
   for (const readerId of readers) publishMessage(work, row, readerId);
-  push(work, sender, row);
+  await push(work, sender, row);
 }

@@ -5,9 +5,11 @@ import { sql } from 'kysely';
 
 import type { Context } from '#platform/context';
 import { Refusal } from '#platform/errors';
+import { dropWaiting } from '#platform/outbox/queue';
 import { PAGE_PROBE } from '#platform/paging';
 import { transact } from '#platform/work';
 
+import { pushTopic } from './announce-message';
 import { type Membership, readableMessages } from './membership';
 import { messageView, senderName } from './views';
 
@@ -47,13 +49,23 @@ export async function listMessages(
 export async function markRead(context: Context, member: Membership, messageId: string) {
   const position = await positionOf(context, member, messageId);
   await transact(context, async (work) => {
+    // Locked, so that no message arrives between this and dropping the pushes.
+    const thread = await work.db
+      .selectFrom('threads')
+      .select('last_position')
+      .where('id', '=', member.threadId)
+      .forShare()
+      .executeTakeFirstOrThrow();
+    if (thread.last_position === position) {
+      await dropWaiting(work, [pushTopic(member.threadId, member.readerId)], 'read');
+    }
     await work.db
       .insertInto('thread_reads')
-      .values({ user_id: member.readerId, thread_id: member.threadId, position })
+      .values({ user_id: member.readerId, thread_id: member.threadId, position, read_at: work.now })
       .onConflict((conflict) =>
         conflict
           .columns(['user_id', 'thread_id'])
-          .doUpdateSet({ position: sql`greatest(thread_reads.position, excluded.position)` }),
+          .doUpdateSet({ position: sql`greatest(thread_reads.position, excluded.position)`, read_at: work.now }),
       )
       .execute();
     work.publish(member.readerId, { type: 'refresh', topic: 'threads' });

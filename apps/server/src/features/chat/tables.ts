@@ -31,6 +31,6 @@ declare module '#platform/database/tables' {
       answered_position: Generated<number>;
     };
     messages: MessagesTable;
-    thread_reads: { user_id: string; thread_id: string; position: number };
+    thread_reads: { user_id: string; thread_id: string; position: number; read_at: Date };
   }
 }

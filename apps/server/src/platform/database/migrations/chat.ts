@@ -30,6 +30,7 @@ export const chat = /* sql */ `
     user_id uuid not null references users,
     thread_id uuid not null references threads,
     position int not null,
+    read_at timestamptz not null,
     primary key (user_id, thread_id)
   );
 `;
