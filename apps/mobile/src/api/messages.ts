@@ -33,7 +33,12 @@ async function loadLatest(threadId: string, signal: AbortSignal): Promise<Conver
   const complete = items.at(-1);
   const arrived = cached(threadId)?.messages ?? [];
   const newer = arrived.filter(({ position }) => position > (complete?.position ?? 0));
-  return { messages: [...items, ...newer], complete, earlierCursor: nextCursor, loadedAt: Date.now() };
+  return {
+    messages: [...items, ...newer],
+    complete,
+    earlierCursor: nextCursor,
+    loadedAt: Date.now(),
+  };
 }
 
 async function catchUp(threadId: string, known: Conversation, signal: AbortSignal) {

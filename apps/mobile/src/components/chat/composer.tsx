@@ -44,8 +44,18 @@ export function Composer({ threadId }: { threadId: string }) {
         />
       </View>
       <View className="flex-row items-end">
-        <IconButton icon={Camera} label={t('photos:add.camera')} disabled={adder.busy} onPress={adder.fromCamera} />
-        <IconButton icon={Images} label={t('photos:add.library')} disabled={adder.busy} onPress={adder.fromLibrary} />
+        <IconButton
+          icon={Camera}
+          label={t('photos:add.camera')}
+          disabled={adder.busy}
+          onPress={adder.fromCamera}
+        />
+        <IconButton
+          icon={Images}
+          label={t('photos:add.library')}
+          disabled={adder.busy}
+          onPress={adder.fromLibrary}
+        />
         <TextField
           labelHidden
           multiline
@@ -57,7 +67,13 @@ export function Composer({ threadId }: { threadId: string }) {
           inputClassName="max-h-32 min-h-12 rounded-3xl px-4 py-[11px] web:[field-sizing:content]"
           {...composerInput(send)}
         />
-        <IconButton variant="solid" icon={SendHorizontal} label={t('composer.send')} disabled={!canSend} onPress={send} />
+        <IconButton
+          variant="solid"
+          icon={SendHorizontal}
+          label={t('composer.send')}
+          disabled={!canSend}
+          onPress={send}
+        />
       </View>
     </>
   );

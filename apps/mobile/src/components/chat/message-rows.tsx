@@ -46,7 +46,12 @@ export const SentRow = memo(function SentRow({ message, isOwn, startsRun }: Sent
     <Thumbnail name={t('message.photo')} url={photoUrl} className={BUBBLE_PHOTO} />
   ) : null;
   return (
-    <Bubble isOwn={isOwn} senderName={startsRun && !isOwn ? senderName : undefined} body={body} photo={photo}>
+    <Bubble
+      isOwn={isOwn}
+      senderName={startsRun && !isOwn ? senderName : undefined}
+      body={body}
+      photo={photo}
+    >
       {masked ? <Note icon={EyeOff} tone="info" text={t('masked')} /> : null}
       <Note icon={isOwn ? Check : undefined} text={formatWhen(sentAt)} />
     </Bubble>
@@ -68,12 +73,25 @@ export function UnsentRow({ work }: { work: UnsentItem<OutgoingMessage> }) {
         <>
           <FieldError message={t('message.not_sent', { reason: refusal.message })} />
           <View className="flex-row flex-wrap justify-end gap-2">
-            <Button variant="link" label={t('common:actions.remove')} onPress={() => discardUnsent(id)} />
-            <Button variant="soft" tone="danger" label={t('common:actions.retry')} onPress={() => retryUnsent(id)} />
+            <Button
+              variant="link"
+              label={t('common:actions.remove')}
+              onPress={() => discardUnsent(id)}
+            />
+            <Button
+              variant="soft"
+              tone="danger"
+              label={t('common:actions.retry')}
+              onPress={() => retryUnsent(id)}
+            />
           </View>
         </>
       ) : (
-        <Note icon={Clock} tone="warning" text={t(state === 'sending' ? 'message.sending' : 'message.waiting')} />
+        <Note
+          icon={Clock}
+          tone="warning"
+          text={t(state === 'sending' ? 'message.sending' : 'message.waiting')}
+        />
       )}
     </Bubble>
   );

@@ -50,14 +50,25 @@ export function ThreadScreen({ threadId }: { threadId: string }) {
       <Text variant="small" className="text-center">
         {t(reason)}
       </Text>
-      <Button variant="outline" icon={Headset} label={t('to_support')} onPress={() => router.push('/threads/support')} />
+      <Button
+        variant="outline"
+        icon={Headset}
+        label={t('to_support')}
+        onPress={() => router.push('/threads/support')}
+      />
     </View>
   ) : (
     <Composer threadId={threadId} />
   );
 
   return (
-    <Screen {...names} backTo="/chats" scroll={false} footer={footer} footerClassName="gap-0 px-2 py-2">
+    <Screen
+      {...names}
+      backTo="/chats"
+      scroll={false}
+      footer={footer}
+      footerClassName="gap-0 px-2 py-2"
+    >
       <Conversation threadId={threadId} kind={thread?.kind ?? 'job'} />
     </Screen>
   );

@@ -79,7 +79,11 @@ export async function announceMessage(work: Work, sender: Membership, row: Named
   if (sender.technicianId) readers.add(sender.technicianId);
   if (sender.kind === 'support') {
     await updateSupportQueue(work, sender, row);
-    const agents = await work.db.selectFrom('users').select('id').where('role', '=', sql.lit('support')).execute();
+    const agents = await work.db
+      .selectFrom('users')
+      .select('id')
+      .where('role', '=', sql.lit('support'))
+      .execute();
     for (const agent of agents) readers.add(agent.id);
   }
   for (const readerId of readers) publishMessage(work, row, readerId);

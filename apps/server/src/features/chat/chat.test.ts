@@ -14,7 +14,8 @@ const world = useTestServer();
 const say = (person, id, body, rest = {}) =>
   person.call(chatRoutes.send, { params: { id }, body: { body, ...rest } });
 const trySay = (person, id, body) => person.outcome(chatRoutes.send, { params: { id }, body });
-const page = (person, id, query = {}) => person.call(chatRoutes.messages, { params: { id }, query });
+const page = (person, id, query = {}) =>
+  person.call(chatRoutes.messages, { params: { id }, query });
 const read = async (...given) => (await page(...given)).items.map(({ body }) => body);
 const threads = async (person) => (await person.call(chatRoutes.threads)).items;
 const markRead = (person, id, message) =>
@@ -70,9 +71,14 @@ test('bad input, outsiders and a cancelled request are refused', async () => {
   const { id, requester } = await world.job();
   expect(await trySay(requester, id, { body: ' ' })).toBe('400 empty_message');
   expect(await trySay(requester, id, { body: 'x'.repeat(2001) })).toBe('400 invalid_input');
-  expect(await trySay(requester, id, { photoUrl: 'https://example.com/a.jpg' })).toBe('400 unknown_photo');
+  expect(await trySay(requester, id, { photoUrl: 'https://example.com/a.jpg' })).toBe(
+    '400 unknown_photo',
+  );
   expect(
-    await requester.outcome(chatRoutes.messages, { params: { id }, query: { since: randomUUID() } }),
+    await requester.outcome(chatRoutes.messages, {
+      params: { id },
+      query: { since: randomUUID() },
+    }),
   ).toBe('400 unknown_message');
   for (const outsider of [await world.person(), await world.support()]) {
     expect(await trySay(outsider, id, { body: 'Hello' })).toBe('404 not_found');
@@ -127,7 +133,9 @@ test('messages page forwards and backwards, and a flood is refused', async () =>
 
   const forwards = await page(requester, id, { since: sent[149].id });
   expect(forwards.items).toEqual(sent.slice(150, 250));
-  expect(await page(requester, id, { cursor: forwards.nextCursor })).toEqual({ items: sent.slice(250) });
+  expect(await page(requester, id, { cursor: forwards.nextCursor })).toEqual({
+    items: sent.slice(250),
+  });
   const latest = await page(requester, id, { from: 'newest' });
   expect(latest.items).toEqual(sent.slice(200));
   const earlier = await page(requester, id, { from: 'newest', cursor: latest.nextCursor });
@@ -143,7 +151,10 @@ test('writing to support opens one item, and an answer closes it and is recorded
 
   expect(await world.queue()).toMatchObject([{ kind: 'chat', threadId: id }]);
   expect(await socket.all('message.new')).toHaveLength(2);
-  expect(await threads(agent)).toMatchObject([{ name: null }, { id, name: 'Ada Rivera', unread: 2 }]);
+  expect(await threads(agent)).toMatchObject([
+    { name: null },
+    { id, name: 'Ada Rivera', unread: 2 },
+  ]);
   expect(await trySay(other, id, { body: 'Hello' })).toBe('404 not_found');
 
   await say(agent, id, 'Here to help');
@@ -158,14 +169,16 @@ test('writing to support opens one item, and an answer closes it and is recorded
 test.runIf(POSTGRES_URL)('following by `since` misses nothing while both sides write', async () => {
   const { id, requester, technician } = await world.job();
   const sends = Array.from({ length: 40 }, (_, count) => {
-    const send = () => say(count % 2 ? requester : technician, id, `No. ${count}`, { id: messageId });
+    const send = () =>
+      say(count % 2 ? requester : technician, id, `No. ${count}`, { id: messageId });
     const messageId = randomUUID();
     return Promise.all([send(), send()]);
   });
   let writing = true;
   const written = Promise.all(sends).finally(() => (writing = false));
   const seen = [];
-  const follow = async () => seen.push(...(await page(requester, id, { since: seen.at(-1)?.id })).items);
+  const follow = async () =>
+    seen.push(...(await page(requester, id, { since: seen.at(-1)?.id })).items);
   while (writing) await follow();
   await written;
   await follow();

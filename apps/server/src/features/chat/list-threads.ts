@@ -70,18 +70,16 @@ async function threadViews(context: Context, readerId: string, rows: ThreadRow[]
   const lastOf = new Map(
     lastMessages.map((row) => [row.thread_id, messageView(context, row, readerId)]),
   );
-  return rows.map(
-    ({ id, kind, category, name, closed, unread }): Thread => ({
-      id,
-      kind,
-      requestId: kind === 'job' ? id : null,
-      category,
-      name: name && maskContacts(name),
-      closed,
-      unread,
-      lastMessage: lastOf.get(id) ?? null,
-    }),
-  );
+  return rows.map(({ id, kind, category, name, closed, unread }): Thread => ({
+    id,
+    kind,
+    requestId: kind === 'job' ? id : null,
+    category,
+    name: name && maskContacts(name),
+    closed,
+    unread,
+    lastMessage: lastOf.get(id) ?? null,
+  }));
 }
 
 export async function getThread(context: Context, { threadId, readerId, kind }: Membership) {

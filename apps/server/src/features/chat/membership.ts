@@ -2,6 +2,8 @@ import type { Thread } from '@repair/contract/chat';
 
 import type { Caller, Context } from '#platform/context';
 
+import { jobTables } from './job-tables';
+
 export type Reader = Pick<Caller, 'id' | 'role'>;
 
 /** One person's place in one thread. */
@@ -48,7 +50,7 @@ export async function findMembership(
     };
   }
 
-  const job = await db
+  const job = await jobTables(db)
     .selectFrom('requests')
     .select(['requester_id', 'technician_id', 'accepted_at', 'status'])
     .where('id', '=', threadId)

@@ -33,7 +33,11 @@ export async function listMessages(
   let query = readableMessages(context, member).selectAll().select(senderName);
   if (since) query = query.where('position', '>', await positionOf(context, member, since));
   if (cursor) {
-    query = query.where('position', backwards ? '<' : '>', await positionOf(context, member, cursor));
+    query = query.where(
+      'position',
+      backwards ? '<' : '>',
+      await positionOf(context, member, cursor),
+    );
   }
   const rows = await query
     .orderBy('position', backwards ? 'desc' : 'asc')
@@ -65,7 +69,10 @@ export async function markRead(context: Context, member: Membership, messageId: 
       .onConflict((conflict) =>
         conflict
           .columns(['user_id', 'thread_id'])
-          .doUpdateSet({ position: sql`greatest(thread_reads.position, excluded.position)`, read_at: work.now }),
+          .doUpdateSet({
+            position: sql`greatest(thread_reads.position, excluded.position)`,
+            read_at: work.now,
+          }),
       )
       .execute();
     work.publish(member.readerId, { type: 'refresh', topic: 'threads' });

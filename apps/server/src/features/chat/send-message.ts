@@ -14,6 +14,7 @@ import { keyedHash } from '#platform/signatures';
 import { transact, type Work } from '#platform/work';
 
 import { announceMessage, publishMessage } from './announce-message';
+import { jobTables } from './job-tables';
 import { findMembership, type Membership, type Reader } from './membership';
 import { messageView, senderName } from './views';
 
@@ -24,7 +25,7 @@ async function attachedPhotoId(work: Work, sender: Membership, photoUrl: string)
   const id = idField.safeParse(/\/media\/([^/?]+)/.exec(photoUrl)?.[1]).data;
   const photo =
     id &&
-    (await work.db
+    (await jobTables(work.db)
       .selectFrom('photos')
       .select('id')
       .where('id', '=', id)

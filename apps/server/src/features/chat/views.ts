@@ -15,13 +15,15 @@ export const senderName = sql<string>`(
   select display_name from users where users.id = messages.sender_id
 )`.as('sender_name');
 
+export const photoLink = (context: Context, id: string, readerId: string) =>
+  signPath(context, fillPath(mediaRoutes.get, { id }), readerId);
+
 export const messageView = (context: Context, row: NamedMessageRow, readerId: string): Message => ({
   id: row.id,
   position: row.position,
   body: row.body,
   masked: row.masked,
-  photoUrl:
-    row.photo_id && signPath(context, fillPath(mediaRoutes.get, { id: row.photo_id }), readerId),
+  photoUrl: row.photo_id && photoLink(context, row.photo_id, readerId),
   senderId: row.sender_id,
   // A name is typed by its owner, and could be a phone number too.
   senderName: maskContacts(row.sender_name),

@@ -5,8 +5,9 @@ import { commonErrors } from '@repair/contract/errors';
 import { mediaErrors } from '@repair/contract/media';
 import { MAX_PHOTOS } from '@repair/contract/requests';
 
+import { jobTables, type PhotoRow } from '#features/chat/job-tables';
 import { findMembership, type Reader } from '#features/chat/membership';
-import { photoView } from '#features/dispatch/photo-view';
+import { photoLink } from '#features/chat/views';
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
@@ -32,6 +33,13 @@ interface Identity {
   content_hash: string;
 }
 
+const photoView = (context: Context, { id, width, height }: PhotoRow, readerId: string) => ({
+  id,
+  url: photoLink(context, id, readerId),
+  width,
+  height,
+});
+
 async function admitUploader(context: Context, reader: Reader, { requestId, threadId }: Target) {
   const targetId = requestId ?? threadId;
   if (!targetId || (requestId && threadId)) throw new Refusal(mediaErrors.photo_target_unclear);
@@ -42,7 +50,11 @@ async function admitUploader(context: Context, reader: Reader, { requestId, thre
 }
 
 async function earlierUpload({ db }: Context, { id, uploader_id, content_hash }: Identity) {
-  const row = await db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
+  const row = await jobTables(db)
+    .selectFrom('photos')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
   if (row && row.uploader_id !== uploader_id) throw new Refusal(commonErrors.not_found);
   if (row && row.content_hash !== content_hash) throw new Refusal(commonErrors.id_reused);
   return row;
@@ -50,7 +62,7 @@ async function earlierUpload({ db }: Context, { id, uploader_id, content_hash }:
 
 /** Undefined when the request is full. Its lock keeps two uploads from taking the same slot. */
 async function claimSlot(work: Work, requestId: string) {
-  const request = await work.db
+  const request = await jobTables(work.db)
     .selectFrom('requests')
     .select(['requester_id', 'technician_id'])
     .where('id', '=', requestId)
@@ -59,8 +71,9 @@ async function claimSlot(work: Work, requestId: string) {
   for (const userId of [request.requester_id, request.technician_id]) {
     if (userId) work.publish(userId, { type: 'refresh', topic: 'requests' });
   }
-  if (request.technician_id) work.publish(request.technician_id, { type: 'refresh', topic: 'work' });
-  const taken = await work.db
+  if (request.technician_id)
+    work.publish(request.technician_id, { type: 'refresh', topic: 'work' });
+  const taken = await jobTables(work.db)
     .selectFrom('photos')
     .select('slot')
     .where('request_id', '=', requestId)
@@ -90,7 +103,7 @@ export async function addPhoto(
     const slot = requestId ? await claimSlot(work, requestId) : null;
     if (slot !== undefined) {
       const place = { request_id: requestId ?? null, thread_id: threadId ?? null, slot };
-      await work.db
+      await jobTables(work.db)
         .insertInto('photos')
         .values({ ...identity, ...place, ...size, file_id: fileId, uploaded_at: work.now })
         .onConflict((conflict) => conflict.column('id').doNothing())

@@ -20,7 +20,10 @@ test.each(readdirSync(folder).filter((name) => name.endsWith('.jpg')))(
     expect(width).toBeGreaterThan(height);
 
     // Every file shows the same landscape, so a mirrored or turned one differs from the first.
-    const [actual, upright] = [await sketch(content), await sketch(await cleaned('Landscape_1.jpg'))];
+    const [actual, upright] = [
+      await sketch(content),
+      await sketch(await cleaned('Landscape_1.jpg')),
+    ];
     const difference = actual.reduce((sum, grey, at) => sum + Math.abs(grey - upright[at]), 0);
     expect(difference / actual.length).toBeLessThan(15);
   },

@@ -17,8 +17,10 @@ import { north } from '#testing/world';
 const world = useTestServer();
 const file = await jpeg();
 
-const upload = (person, query, given = file) => person.call(mediaRoutes.upload, { query, file: given });
-const tryUpload = (person, query, given = file) => person.outcome(mediaRoutes.upload, { query, file: given });
+const upload = (person, query, given = file) =>
+  person.call(mediaRoutes.upload, { query, file: given });
+const tryUpload = (person, query, given = file) =>
+  person.outcome(mediaRoutes.upload, { query, file: given });
 const statusOf = async (person, url) => (await person.fetch(url)).status;
 const bare = (url) => url.split('?')[0];
 const storedFiles = () => readdirSync(path.join(world.dataDir, 'media')).length;
@@ -28,7 +30,11 @@ test('a photo is stored upright, within 1,600 px, without EXIF, and the technici
   const socket = await openSocket(technician);
   const edit = (image) =>
     image.withMetadata({ orientation: 6 }).withExifMerge({ IFD3: { GPSLatitudeRef: 'N' } });
-  const photo = await upload(requester, { requestId: id }, await jpeg({ width: 2000, height: 1000, edit }));
+  const photo = await upload(
+    requester,
+    { requestId: id },
+    await jpeg({ width: 2000, height: 1000, edit }),
+  );
 
   const stored = await sharp((await world.stranger.fetch(photo.url)).bytes).metadata();
   expect([photo, stored]).toMatchObject(Array(2).fill({ width: 800, height: 1600 }));
@@ -62,9 +68,14 @@ test('of nine photos sent twice at once, six are kept, once each', async () => {
   const { id, requester, technician } = await world.job();
   const before = storedFiles();
   const queries = Array.from({ length: 9 }, () => ({ id: randomUUID(), requestId: id }));
-  const outcomes = await Promise.all([...queries, ...queries].map((query) => tryUpload(requester, query)));
+  const outcomes = await Promise.all(
+    [...queries, ...queries].map((query) => tryUpload(requester, query)),
+  );
 
-  expect(outcomes.toSorted()).toEqual([...Array(12).fill('200'), ...Array(6).fill('409 photo_limit')]);
+  expect(outcomes.toSorted()).toEqual([
+    ...Array(12).fill('200'),
+    ...Array(6).fill('409 photo_limit'),
+  ]);
   expect(storedFiles()).toBe(before + 6);
   const kept = queries[outcomes.indexOf('200')];
   expect(await tryUpload(requester, kept, await jpeg({ colour: 'red' }))).toBe('409 id_reused');

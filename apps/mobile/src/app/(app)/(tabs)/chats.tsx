@@ -19,7 +19,12 @@ export default function ChatsScreen() {
   const threads = query.data?.filter(isWorthListing) ?? [];
 
   const footer = query.hasNextPage ? (
-    <Button variant="link" label={t('list.more')} busy={query.isFetchingNextPage} onPress={() => void query.fetchNextPage()} />
+    <Button
+      variant="link"
+      label={t('list.more')}
+      busy={query.isFetchingNextPage}
+      onPress={() => void query.fetchNextPage()}
+    />
   ) : threads.length === 1 ? (
     <Text variant="small" className="px-6 py-4 text-center">
       {t('list.hint')}
