@@ -1,13 +1,14 @@
 import { chatRoutes } from '@repair/contract/chat';
 
 import { call } from '@/api/client';
-import { addMessage } from '@/api/messages';
+import { addMessage, forgetConversation } from '@/api/messages';
 import { uploadPhoto } from '@/api/photos';
 import { refreshQueries } from '@/api/query-client';
 import { type Stop, stopAll } from '@/lib/listeners';
 import { onFrame } from '@/services/socket';
-import { defineUnsentKind } from '@/services/unsent';
+import { defineUnsentKind, discardUnsent } from '@/services/unsent';
 import { changeChatDraft, type ChatDraft, EMPTY_CHAT_DRAFT } from '@/stores/chat-drafts';
+import { useQueue } from '@/stores/unsent';
 
 export interface OutgoingMessage {
   threadId: string;
@@ -27,15 +28,25 @@ export const unsentMessages = defineUnsentKind<OutgoingMessage>(
   },
 );
 
+const laneOf = (threadId: string) => `thread:${threadId}`;
+
 /** The words go first, since each photo may take a minute on a weak signal. */
 export function sendDraft(threadId: string, { text, photos }: ChatDraft) {
-  const lane = `thread:${threadId}`;
+  const lane = laneOf(threadId);
   const body = text.trim();
   if (body) unsentMessages.enqueue({ lane, payload: { threadId, body } });
   for (const { id, file } of photos) {
     unsentMessages.enqueue({ id, file, lane, payload: { threadId, body: '' } });
   }
   changeChatDraft(threadId, () => EMPTY_CHAT_DRAFT);
+}
+
+/** For a thread that is no longer this person's: nothing of it can be read or sent again. */
+export function forgetThread(threadId: string) {
+  forgetConversation(threadId);
+  for (const { id, lane } of useQueue.getState().items) {
+    if (lane === laneOf(threadId)) discardUnsent(id);
+  }
 }
 
 const refreshThreads = () => void refreshQueries('threads');

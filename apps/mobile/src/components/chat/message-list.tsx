@@ -12,8 +12,13 @@ type Row =
   | { id: string; message: Message; isOwn: boolean; startsRun: boolean }
   | { id: string; work: UnsentItem<OutgoingMessage> };
 
-// Without a threshold, FlashList does not follow new messages.
-const FOLLOW_THE_END = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
+/** In screens. The list keeps to its end from within this, as when the keyboard opens. */
+const NEAR_END = 0.5;
+const FOLLOW_THE_END = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: NEAR_END,
+  animateAutoScrollToBottom: false,
+};
 const PADDING = { paddingVertical: 8 };
 
 const idOf = (row: Row) => row.id;
@@ -47,11 +52,18 @@ export function MessageList({ messages, unsent, header }: MessageListProps) {
     ];
   }, [messages, unsent, userId]);
 
-  // Someone who has scrolled up still sees what they send.
-  const lastQueued = unsent.at(-1)?.id;
+  // FlashList follows only when it has scrolled since the last change, so it can miss a message.
+  const isNearEnd = useRef(true);
+  const newestId = messages.at(-1)?.id;
   useEffect(() => {
-    if (lastQueued) list.current?.scrollToEnd();
-  }, [lastQueued]);
+    if (isNearEnd.current) void list.current?.scrollToEnd({ animated: false });
+  }, [newestId]);
+
+  // Someone who has scrolled up still sees what they send.
+  const lastQueuedId = unsent.at(-1)?.id;
+  useEffect(() => {
+    if (lastQueuedId) void list.current?.scrollToEnd({ animated: false });
+  }, [lastQueuedId]);
 
   return (
     <FlashList
@@ -63,6 +75,10 @@ export function MessageList({ messages, unsent, header }: MessageListProps) {
       ListHeaderComponent={header}
       maintainVisibleContentPosition={FOLLOW_THE_END}
       contentContainerStyle={PADDING}
+      onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) => {
+        const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
+        isNearEnd.current = below < layoutMeasurement.height * NEAR_END;
+      }}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     />

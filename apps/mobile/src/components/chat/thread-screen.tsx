@@ -6,12 +6,12 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { forgetConversation } from '@/api/messages';
 import { useThread } from '@/api/threads';
 import { Screen } from '@/components/common/screen';
 import { EmptyState } from '@/components/common/states';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
+import { forgetThread } from '@/services/chat';
 
 import { Composer } from './composer';
 import { Conversation } from './conversation';
@@ -19,7 +19,7 @@ import { useThreadNames } from './use-thread-names';
 
 function GoneThread({ threadId }: { threadId: string }) {
   const { t } = useTranslation('chat');
-  useEffect(() => forgetConversation(threadId), [threadId]);
+  useEffect(() => forgetThread(threadId), [threadId]);
   return (
     <Screen title={t('title')} backTo="/chats">
       <EmptyState

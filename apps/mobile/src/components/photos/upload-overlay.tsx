@@ -15,7 +15,7 @@ interface UploadOverlayProps extends Pick<UnsentItem<unknown>, 'state' | 'progre
 export function UploadOverlay({ name, state, progress }: UploadOverlayProps) {
   const { t } = useTranslation('photos');
   return (
-    <View pointerEvents="none" className="absolute inset-0 justify-end rounded-[10px] bg-scrim p-2">
+    <View pointerEvents="none" className="absolute inset-0 justify-end p-2">
       {state === 'sending' ? (
         <ProgressBar label={t('upload.progress', { name })} value={progress} />
       ) : (
