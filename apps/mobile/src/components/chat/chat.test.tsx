@@ -12,8 +12,9 @@ const ONE_PIXEL_JPEG = Buffer.from(
 
 const world = setUpServer();
 
-const press = async (name) =>
+async function press(name) {
   fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+}
 
 test('words and a camera photo written with no signal outlast a restart and arrive once', async () => {
   const [ada, agent] = [await world.person(), await world.support()];

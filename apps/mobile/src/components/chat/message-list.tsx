@@ -1,24 +1,19 @@
 import type { Message } from '@repair/contract/chat';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { type ReactElement, useEffect, useMemo, useRef } from 'react';
+import { type ReactElement, useMemo, useRef } from 'react';
 
 import type { UnsentItem } from '@/hooks/use-unsent';
 import type { OutgoingMessage } from '@/services/chat';
 import { useUser } from '@/stores/session';
 
 import { SentRow, UnsentRow } from './message-rows';
+import { useFollowEnd } from './use-follow-end';
 
 type Row =
   | { id: string; message: Message; isOwn: boolean; startsRun: boolean }
   | { id: string; work: UnsentItem<OutgoingMessage> };
 
-/** In screens. The list keeps to its end from within this, as when the keyboard opens. */
-const NEAR_END = 0.5;
-const FOLLOW_THE_END = {
-  startRenderingFromBottom: true,
-  autoscrollToBottomThreshold: NEAR_END,
-  animateAutoScrollToBottom: false,
-};
+const FROM_THE_END = { startRenderingFromBottom: true };
 const PADDING = { paddingVertical: 8 };
 
 const idOf = (row: Row) => row.id;
@@ -52,18 +47,7 @@ export function MessageList({ messages, unsent, header }: MessageListProps) {
     ];
   }, [messages, unsent, userId]);
 
-  // FlashList follows only when it has scrolled since the last change, so it can miss a message.
-  const isNearEnd = useRef(true);
-  const newestId = messages.at(-1)?.id;
-  useEffect(() => {
-    if (isNearEnd.current) void list.current?.scrollToEnd({ animated: false });
-  }, [newestId]);
-
-  // Someone who has scrolled up still sees what they send.
-  const lastQueuedId = unsent.at(-1)?.id;
-  useEffect(() => {
-    if (lastQueuedId) void list.current?.scrollToEnd({ animated: false });
-  }, [lastQueuedId]);
+  const following = useFollowEnd(list, unsent.at(-1)?.id);
 
   return (
     <FlashList
@@ -73,12 +57,9 @@ export function MessageList({ messages, unsent, header }: MessageListProps) {
       keyExtractor={idOf}
       renderItem={renderRow}
       ListHeaderComponent={header}
-      maintainVisibleContentPosition={FOLLOW_THE_END}
+      maintainVisibleContentPosition={FROM_THE_END}
       contentContainerStyle={PADDING}
-      onScroll={({ nativeEvent: { contentSize, contentOffset, layoutMeasurement } }) => {
-        const below = contentSize.height - contentOffset.y - layoutMeasurement.height;
-        isNearEnd.current = below < layoutMeasurement.height * NEAR_END;
-      }}
+      {...following}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="interactive"
     />

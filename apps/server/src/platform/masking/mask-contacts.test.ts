@@ -13,6 +13,8 @@ Ask for Dana, «(415)555-0111».
 my cell is «555 0111»
 «5550111» works too
 «555.0111»
+text me at the gate «555-0111»
+the alarm company is «415 555 0111»
 got the part, «555-0111»
 Gate code 4821 and my number is «555-0111»
 the claim number is «415-555-0111»
@@ -86,6 +88,7 @@ Claim # 555-0142
 Policy number 123-456-7890
 Order 112-4455667-1234567
 License 1048576
+Job number 4085551
 Lic. 9876543
 Tracking 9400 1118 9922 3344 5566 77
 1Z999AA10123456784

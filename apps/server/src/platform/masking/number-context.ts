@@ -15,9 +15,9 @@ const REFERENCE_WORDS = anyOf(String.raw`
   model mdl serial s/n sn p/n pn m/n part sku upc ean barcode item catalog(?:ue)? product lot batch
   licen[cs]e lic hic csl cslb ccb roc registration reg cert(?:ificate|ification)? permit bond ein
   claim policy case ticket order po wo invoice inv receipt ref(?:erence)? confirmation conf rma
-  tracking account acct routing check cheque transaction auth(?:orization)? warranty contract job
-  quote estimate report incident member(?:ship)? customer id vin plate tag badge parcel apn mls imei
-  code passcode password pin combo combination keypad lockbox padlock gate alarm error firmware version
+  tracking account acct routing check cheque transaction auth(?:orization)? warranty contract
+  (?:job|quote|estimate|customer|alarm|gate)_(?:number|no|id|#) report incident member(?:ship)? id vin plate tag badge parcel apn mls imei
+  code passcode password pin combo combination keypad lockbox padlock error firmware version
   meter reading reads? zip postcode box usps ups fedex nmls fema
   total price cost subtotal balance deductible coverage limit budget
   breaker circuit room apartment zone size dimension measure(?:ment)? pressure voltage temp(?:erature)?

@@ -57,7 +57,7 @@ function isUnmistakable(text: string, number: Candidate): boolean {
   const written = text.slice(number.start, number.end);
   const partOfCode = /[\dA-Z]-$/.test(text.slice(Math.max(0, number.start - 2), number.start));
   return (
-    /^\d{3}(?:\) ?|[-.])\d{3}[-. ]\d{4}$/.test(written) &&
+    /^\d{3}(?:\) ?|[-. ])\d{3}[-. ]\d{4}$/.test(written) &&
     !partOfCode &&
     isValidPhoneNumber(number.digits, 'US')
   );

@@ -13,7 +13,7 @@ const SHAPES = {
   thousands: raw`(?<!\d|\d,)\d{1,3}(?:,\d{3}){1,3}(?:\.\d\d)?(?!\d|,\d)`,
   decimal: raw`(?<!\d|\d\.)(?:\d{1,6}\.\d{1,2}|1?\d{1,2}\.\d{3,9})(?!\d|\.\d)`,
   fraction: alone(raw`\d{1,2}/\d{1,2}`),
-  zipPlusFour: alone(raw`(?<!\d\) )\d{5}-\d{4}`),
+  zipPlusFour: alone(raw`(?<!\d\) )\d{5}-\d{4}|(?<!\d )\d{5} \d{4}(?! \d)`),
   ipAddress: alone(raw`[12]?\d{1,2}(?:\.[12]?\d{1,2}){3}`),
 };
 const QUANTITY = new RegExp(Object.values(SHAPES).join('|'), 'gi');
