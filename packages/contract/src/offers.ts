@@ -15,8 +15,8 @@ export const offer = z.object({
   requestId: id,
   secondsLeft: z.int(),
   category,
-  /** To the nearest 100 m; null if the technician has no position. */
-  distanceM: z.int().nullable(),
+  /** To the nearest 100 m. */
+  distanceM: z.int(),
   area: z.string().nullable(),
 });
 export type Offer = z.infer<typeof offer>;

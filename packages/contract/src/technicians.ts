@@ -81,8 +81,7 @@ export const technicianErrors = defineErrors('technicians', {
   document_type: 415,
   document_limit: 409,
   document_missing: 409,
-  insurance_expired: 409,
-  not_approved: 409,
+  fix_too_vague: 400,
   nothing_to_review: 409,
   details_changed: 409,
 });

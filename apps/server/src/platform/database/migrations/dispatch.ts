@@ -32,11 +32,10 @@ export const dispatch = /* sql */ `
     rating_avg numeric,
     rating_count int not null default 0
   ) with (fillfactor = 70);
-  create index technicians_cell on technicians (cell) where available and vetting = 'approved';
-  create index technicians_anywhere on technicians (cell) where not (available and vetting = 'approved');
+  create index technicians_cell on technicians (cell);
   create index technicians_insurance on technicians (insurance_warn_on) where insurance_warn_on is not null;
-  create index technicians_business on technicians (lower(business_name) text_pattern_ops);
-  create index technicians_licence on technicians (lower(licence_no) text_pattern_ops);
+  create index technicians_business on technicians (lower(business_name) collate "C");
+  create index technicians_licence on technicians (lower(licence_no) collate "C");
 
   create table technician_documents (
     id uuid primary key,
@@ -84,6 +83,7 @@ export const dispatch = /* sql */ `
   create index requests_technician on requests (technician_id, created_at, id) where technician_id is not null;
   create unique index requests_one_job on requests (technician_id)
     where status in ('accepted', 'en_route', 'on_site');
+  create index requests_unbilled on requests (technician_id) where status = 'completed' and billed_at is null;
   create index requests_unmatched on requests (created_at) where status = 'unmatched';
   create index requests_progress on requests (progress_check_at) where progress_check_at is not null;
 
@@ -107,7 +107,8 @@ export const dispatch = /* sql */ `
     state text not null
       check (state in ('live', 'accepted', 'declined', 'expired', 'withdrawn', 'left', 'finished')),
     created_at timestamptz not null,
-    expires_at timestamptz not null
+    expires_at timestamptz not null,
+    distance_m int not null
   );
   create unique index offers_one_per_technician on offers (technician_id) where state in ('live', 'accepted');
   create unique index offers_one_per_request on offers (request_id) where state in ('live', 'accepted');
@@ -140,6 +141,7 @@ export const dispatch = /* sql */ `
     closed_at timestamptz
   );
   create unique index support_items_one_open on support_items (subject_id, kind) where closed_at is null;
+  create index support_items_subject on support_items (subject_id);
   create index support_items_queue on support_items (opened_at, id) where closed_at is null;
 
   create table support_actions (

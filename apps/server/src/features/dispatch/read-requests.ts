@@ -1,0 +1,63 @@
+import { PAGE_SIZE } from '@repair/contract/fields';
+import type { Work } from '@repair/contract/offers';
+import { sql } from 'kysely';
+
+import type { Context } from '#platform/context';
+import { found } from '#platform/errors';
+import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
+
+import { offerView } from './offer-view';
+import { type FullRequest, requestsInFull } from './request-query';
+import { ON_JOB } from './rows';
+import { requestView } from './views';
+
+const viewsOf = (context: Context, rows: FullRequest[], readerId: string) =>
+  Promise.all(rows.map((row) => requestView(context, row, readerId)));
+
+export async function readRequest(context: Context, id: string, readerId: string) {
+  const row = await requestsInFull(context).where('id', '=', id).executeTakeFirst();
+  const isMember = row?.requester_id === readerId || row?.technician_id === readerId;
+  return requestView(context, found(isMember ? row : undefined), readerId);
+}
+
+export async function listRequests(context: Context, readerId: string, query: { cursor?: string; only?: 'current' }) {
+  const cursor = readCursor(query.cursor);
+  const latestAs = (member: string) => sql`(
+    select id from requests where ${sql.ref(member)} = ${readerId}
+    ${cursor ? sql`and (created_at, id) < (${cursor.at}, ${cursor.id})` : sql``}
+    ${query.only ? sql`and status not in ('paid', 'cancelled')` : sql``}
+    order by created_at desc, id desc limit ${PAGE_PROBE}
+  )`;
+  const ids = sql.join((query.only ? ['requester_id'] : ['requester_id', 'technician_id']).map(latestAs), sql` union all `);
+  const latest = await requestsInFull(context)
+    .where('id', '=', sql<string>`any(array(${ids}))`)
+    .orderBy('created_at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(PAGE_PROBE)
+    .execute();
+  const { rows, nextCursor } = toPage(latest, (row) => row.created_at);
+  return { items: await viewsOf(context, rows, readerId), nextCursor };
+}
+
+export async function readWork(context: Context, technicianId: string): Promise<Work> {
+  const offer = await context.db
+    .selectFrom('offers')
+    .innerJoin('requests', 'requests.id', 'request_id')
+    .select(['offers.id', 'expires_at', 'distance_m', 'request_id', 'category', 'lat', 'lng'])
+    .where('offers.technician_id', '=', technicianId)
+    .where('state', '=', sql.lit('live'))
+    .where('expires_at', '>', context.clock.now())
+    .executeTakeFirst();
+  const rows = await requestsInFull(context)
+    .where('technician_id', '=', technicianId)
+    .where(sql<boolean>`(${ON_JOB} or (status = 'completed' and billed_at is null))`)
+    .orderBy(sql`completed_at desc nulls first`)
+    .limit(PAGE_SIZE)
+    .execute();
+  const requests = await viewsOf(context, rows, technicianId);
+  return {
+    offer: offer ? await offerView(context, offer, { ...offer, id: offer.request_id }) : null,
+    job: requests.find(({ status }) => status !== 'completed') ?? null,
+    unbilled: requests.filter(({ status }) => status === 'completed'),
+  };
+}
