@@ -9,7 +9,7 @@ import {
 
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
-import { html } from '#platform/html';
+import { html } from '@repair/contract/html';
 import type { Page } from '#platform/http/page';
 import { translate } from '#platform/texts';
 

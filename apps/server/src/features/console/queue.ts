@@ -12,7 +12,10 @@ const SUBJECT_FIELDS = {
   chat: 'threadId',
 } as const satisfies Record<SupportItemKind, keyof SupportItem>;
 
-export async function readQueue({ db }: Context, query: { cursor?: string; kind?: SupportItemKind }) {
+export async function readQueue(
+  { db }: Context,
+  query: { cursor?: string; kind?: SupportItemKind },
+) {
   const cursor = readCursor(query.cursor);
   const open = db.selectFrom('support_items').where('closed_at', 'is', null);
   let oldest = open
@@ -23,11 +26,18 @@ export async function readQueue({ db }: Context, query: { cursor?: string; kind?
     .orderBy('support_items.id')
     .limit(PAGE_PROBE);
   if (query.kind) oldest = oldest.where('kind', '=', query.kind);
-  if (cursor) oldest = oldest.where(sql<boolean>`(opened_at, support_items.id) > (${cursor.at}, ${cursor.id})`);
+  if (cursor)
+    oldest = oldest.where(
+      sql<boolean>`(opened_at, support_items.id) > (${cursor.at}, ${cursor.id})`,
+    );
 
   const { rows, nextCursor } = toPage(await oldest.execute(), (row) => row.opened_at);
-  const totals = await open.select(['kind', db.fn.countAll<number>().as('count')]).groupBy('kind').execute();
-  const countOf = (kind: SupportItemKind) => totals.find((total) => total.kind === kind)?.count ?? 0;
+  const totals = await open
+    .select(['kind', db.fn.countAll<number>().as('count')])
+    .groupBy('kind')
+    .execute();
+  const countOf = (kind: SupportItemKind) =>
+    totals.find((total) => total.kind === kind)?.count ?? 0;
   return {
     items: rows.map((row): SupportItem => ({
       id: row.id,
@@ -39,6 +49,8 @@ export async function readQueue({ db }: Context, query: { cursor?: string; kind?
       openedAt: row.opened_at.toISOString(),
     })),
     nextCursor,
-    counts: Object.fromEntries(supportItemKind.options.map((kind) => [kind, countOf(kind)])) as Record<SupportItemKind, number>,
+    counts: Object.fromEntries(
+      supportItemKind.options.map((kind) => [kind, countOf(kind)]),
+    ) as Record<SupportItemKind, number>,
   };
 }

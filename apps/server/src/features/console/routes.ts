@@ -16,7 +16,10 @@ import { checkInQueue, offerByHand, readStuckRequest } from './stuck-requests';
 import { findDocument, searchTechnicians, technicianFile } from './technician-files';
 
 export const supportConsole: Feature = ({ context, route }) => {
-  const act = <Result>(record: Parameters<typeof recordSupportAction>[1], action: (work: Work) => Promise<Result>) =>
+  const act = <Result>(
+    record: Parameters<typeof recordSupportAction>[1],
+    action: (work: Work) => Promise<Result>,
+  ) =>
     transact(context, async (work) => {
       const result = await action(work);
       await recordSupportAction(work, record);
@@ -25,7 +28,9 @@ export const supportConsole: Feature = ({ context, route }) => {
 
   route(supportRoutes.queue, ({ query }) => readQueue(context, query));
 
-  route(supportRoutes.findTechnicians, async ({ query }) => ({ items: await searchTechnicians(context, query.search) }));
+  route(supportRoutes.findTechnicians, async ({ query }) => ({
+    items: await searchTechnicians(context, query.search),
+  }));
 
   route(supportRoutes.technician, async ({ caller, params }) =>
     technicianFile(context, found(await findTechnician(context, params.userId)), caller.id),
@@ -36,30 +41,40 @@ export const supportConsole: Feature = ({ context, route }) => {
     return reply.type(document.content_type).send(readStoredFile(context, document.id));
   });
 
-  route(supportRoutes.approve, async ({ caller, params: { userId }, body: { reason, reviewed } }) => {
-    const row = await act({ agentId: caller.id, action: 'approve', subjectId: userId, reason }, async (work) =>
-      approve(work, found(await lockTechnician(work, userId)), reviewed),
-    );
-    return technicianFile(context, row, caller.id);
-  });
+  route(
+    supportRoutes.approve,
+    async ({ caller, params: { userId }, body: { reason, reviewed } }) => {
+      const row = await act(
+        { agentId: caller.id, action: 'approve', subjectId: userId, reason },
+        async (work) => approve(work, found(await lockTechnician(work, userId)), reviewed),
+      );
+      return technicianFile(context, row, caller.id);
+    },
+  );
 
   route(supportRoutes.refuse, async ({ caller, params: { userId }, body: { reason } }) => {
-    const row = await act({ agentId: caller.id, action: 'refuse', subjectId: userId, reason }, async (work) =>
-      refuse(work, found(await lockTechnician(work, userId)), reason),
+    const row = await act(
+      { agentId: caller.id, action: 'refuse', subjectId: userId, reason },
+      async (work) => refuse(work, found(await lockTechnician(work, userId)), reason),
     );
     return technicianFile(context, row, caller.id);
   });
 
   route(supportRoutes.suspend, async ({ caller, params: { userId }, body: { reason } }) => {
-    const row = await act({ agentId: caller.id, action: 'suspend', subjectId: userId, reason }, async (work) => {
-      const { technician, request } = await lockDuty(work, userId);
-      await passOn(work, request, { actorId: caller.id, reason });
-      return markSuspended(work, found(technician), reason);
-    });
+    const row = await act(
+      { agentId: caller.id, action: 'suspend', subjectId: userId, reason },
+      async (work) => {
+        const { technician, request } = await lockDuty(work, userId);
+        await passOn(work, request, { actorId: caller.id, reason });
+        return markSuspended(work, found(technician), reason);
+      },
+    );
     return technicianFile(context, row, caller.id);
   });
 
-  route(supportRoutes.request, ({ caller, params }) => readStuckRequest(context, params.id, caller.id));
+  route(supportRoutes.request, ({ caller, params }) =>
+    readStuckRequest(context, params.id, caller.id),
+  );
 
   route(supportRoutes.offerRequest, ({ caller, params: { id }, body }) =>
     act({ agentId: caller.id, action: 'offer', subjectId: id }, async (work) =>

@@ -40,21 +40,36 @@ async function findNearby({ db, clock }: Context, need: Need, onlyId?: string) {
 
 /** Support sees only requests that have come to its queue. */
 export async function checkInQueue({ db }: Context, requestId: string) {
-  found(await db.selectFrom('support_items').select('id').where('subject_id', '=', requestId).executeTakeFirst());
+  found(
+    await db
+      .selectFrom('support_items')
+      .select('id')
+      .where('subject_id', '=', requestId)
+      .executeTakeFirst(),
+  );
 }
 
 export async function readStuckRequest(context: Context, id: string, agentId: string) {
   await checkInQueue(context, id);
   const row = found(await requestsInFull(context).where('id', '=', id).executeTakeFirst());
-  return { request: await requestView(context, row, agentId), nearby: isStuck(row) ? await findNearby(context, row) : [] };
+  return {
+    request: await requestView(context, row, agentId),
+    nearby: isStuck(row) ? await findNearby(context, row) : [],
+  };
 }
 
-const isStuck = (request: RequestRow) => request.status === 'unmatched' || request.stall === 'stalled';
+const isStuck = (request: RequestRow) =>
+  request.status === 'unmatched' || request.stall === 'stalled';
 
 const cannotOffer = (reason: string) =>
   new Refusal({ ...supportErrors.not_offerable, messageKey: `console:not_offerable.${reason}` });
 
-export async function offerByHand(work: Work, request: RequestRow, technicianId: string, agentId: string) {
+export async function offerByHand(
+  work: Work,
+  request: RequestRow,
+  technicianId: string,
+  agentId: string,
+) {
   if (!isStuck(request)) throw new Refusal(supportErrors.request_not_stuck);
   const [chosen] = await findNearby(work, request, technicianId);
   if (!chosen) throw cannotOffer('not_nearby');
@@ -62,6 +77,7 @@ export async function offerByHand(work: Work, request: RequestRow, technicianId:
   if (obstacle) throw cannotOffer(obstacle);
 
   await releaseTechnician(work, request, 'job_reassigned');
-  if (!(await makeOffer(work, request, { technicianId, metres: chosen.distanceM }, agentId))) throw cannotOffer('busy');
+  if (!(await makeOffer(work, request, { technicianId, metres: chosen.distanceM }, agentId)))
+    throw cannotOffer('busy');
   await markWaiting(work, request, 'dispatched', { actorId: agentId });
 }

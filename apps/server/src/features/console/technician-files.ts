@@ -14,22 +14,40 @@ const MAX_MATCHES = 20;
 
 const documentPath = (id: string) => fillPath(supportRoutes.document, { id });
 
-export async function technicianFile(context: Context, row: TechnicianRow, agentId: string): Promise<TechnicianFile> {
+export async function technicianFile(
+  context: Context,
+  row: TechnicianRow,
+  agentId: string,
+): Promise<TechnicianFile> {
   const view = await technicianView(context, row);
   return {
     ...view,
     id: row.user_id,
     name: (await loadUser(context, row.user_id)).display_name,
-    documents: view.documents.map((document) => ({ ...document, url: signPath(context, documentPath(document.id), agentId) })),
+    documents: view.documents.map((document) => ({
+      ...document,
+      url: signPath(context, documentPath(document.id), agentId),
+    })),
   };
 }
 
 /** For a support agent's token, or a link signed for someone who still is one. */
-export async function findDocument(context: Context, id: string, { caller, signature }: { caller?: Caller; signature?: string }) {
+export async function findDocument(
+  context: Context,
+  id: string,
+  { caller, signature }: { caller?: Caller; signature?: string },
+) {
   const signedFor = signedReader(context, documentPath(id), signature);
-  const linkHolds = signedFor !== undefined && (await loadUser(context, signedFor)).role === 'support';
+  const linkHolds =
+    signedFor !== undefined && (await loadUser(context, signedFor)).role === 'support';
   if (!linkHolds) admit(['support'], caller);
-  return found(await context.db.selectFrom('technician_documents').selectAll().where('id', '=', id).executeTakeFirst());
+  return found(
+    await context.db
+      .selectFrom('technician_documents')
+      .selectAll()
+      .where('id', '=', id)
+      .executeTakeFirst(),
+  );
 }
 
 export function searchTechnicians({ db }: Context, search: string) {

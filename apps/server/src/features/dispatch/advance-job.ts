@@ -20,8 +20,13 @@ export const advanceJob = (context: Context, id: string, technicianId: string, s
     const changes =
       step === 'en_route'
         ? watchProgress(work.now, request, found(await findTechnician(work, technicianId)))
-        : { progress_check_at: null, stall: null, completed_at: step === 'completed' ? work.now : null };
+        : {
+            progress_check_at: null,
+            stall: null,
+            completed_at: step === 'completed' ? work.now : null,
+          };
     await changeStatus(work, request, step, { actorId: technicianId, changes });
     if (request.stall) await closeSupportItems(work, id, ['stalled']);
-    if (step === 'completed') await setOfferState(work, found(await findEngagement(work, id)), 'finished');
+    if (step === 'completed')
+      await setOfferState(work, found(await findEngagement(work, id)), 'finished');
   });

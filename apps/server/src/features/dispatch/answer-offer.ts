@@ -19,7 +19,11 @@ import type { OfferRow, RequestRow } from './tables';
 
 /** An offer changes only under its request's lock, so it is read again once that is held. */
 async function lockOffer(work: Work, id: string, technicianId: string) {
-  const query = work.db.selectFrom('offers').selectAll().where('id', '=', id).where('technician_id', '=', technicianId);
+  const query = work.db
+    .selectFrom('offers')
+    .selectAll()
+    .where('id', '=', id)
+    .where('technician_id', '=', technicianId);
   const request = found(await lockRequest(work, found(await query.executeTakeFirst()).request_id));
   return { request, offer: await query.executeTakeFirstOrThrow() };
 }
@@ -27,7 +31,9 @@ async function lockOffer(work: Work, id: string, technicianId: string) {
 function whyTooLate(offer: OfferRow, request: RequestRow) {
   if (offer.state === 'live' || offer.state === 'expired') return offerErrors.offer_expired;
   if (offer.state === 'declined') return offerErrors.offer_declined;
-  return request.status === 'cancelled' ? requestErrors.request_cancelled : offerErrors.offer_withdrawn;
+  return request.status === 'cancelled'
+    ? requestErrors.request_cancelled
+    : offerErrors.offer_withdrawn;
 }
 
 function newDoorCode(previous: string | null): string {
@@ -40,7 +46,8 @@ export const acceptOffer = (context: Context, id: string, technicianId: string) 
   transact(context, async (work) => {
     const { request, offer } = await lockOffer(work, id, technicianId);
     if (offer.state === 'accepted' || offer.state === 'finished') return request.id;
-    if (offer.state !== 'live' || offer.expires_at <= work.now) throw new Refusal(whyTooLate(offer, request));
+    if (offer.state !== 'live' || offer.expires_at <= work.now)
+      throw new Refusal(whyTooLate(offer, request));
     const technician = found(await findTechnician(work, technicianId));
     if (insuranceExpired(technician, work.now)) throw new Refusal(offerErrors.offer_withdrawn);
 
@@ -64,7 +71,8 @@ export const acceptOffer = (context: Context, id: string, technicianId: string) 
 export const declineOffer = (context: Context, id: string, technicianId: string) =>
   transact(context, async (work) => {
     const { request, offer } = await lockOffer(work, id, technicianId);
-    if (offer.state === 'accepted' || offer.state === 'finished') throw new Refusal(offerErrors.offer_accepted);
+    if (offer.state === 'accepted' || offer.state === 'finished')
+      throw new Refusal(offerErrors.offer_accepted);
     if (offer.state !== 'live') return;
     await setOfferState(work, offer, 'declined');
     await offerNext(work, request);

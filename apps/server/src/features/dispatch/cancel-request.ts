@@ -15,5 +15,8 @@ export async function cancelRequest(work: Work, request: RequestRow, cause: Caus
   if (!canMove(request.status, 'cancelled')) throw new Refusal(requestErrors.too_late_to_cancel);
   await releaseTechnician(work, request, 'job_cancelled');
   await closeSupportItems(work, request.id, ['unmatched']);
-  await changeStatus(work, request, 'cancelled', { ...cause, changes: { progress_check_at: null, stall: null } });
+  await changeStatus(work, request, 'cancelled', {
+    ...cause,
+    changes: { progress_check_at: null, stall: null },
+  });
 }

@@ -28,12 +28,19 @@ export const notifyRequester = (work: Work, request: RequestRow, notice: string)
   });
 
 /** The one way in which a status changes. `request` must be locked. */
-export async function changeStatus(work: Work, request: RequestRow, status: RequestStatus, move: Move = {}) {
+export async function changeStatus(
+  work: Work,
+  request: RequestRow,
+  status: RequestStatus,
+  move: Move = {},
+) {
   const path = [...(move.via ?? []), status];
   path.forEach((to, index) => {
     const from = path[index - 1] ?? request.status;
     if (canMove(from, to)) return;
-    throw new Refusal(from === 'cancelled' ? requestErrors.request_cancelled : requestErrors.illegal_move);
+    throw new Refusal(
+      from === 'cancelled' ? requestErrors.request_cancelled : requestErrors.illegal_move,
+    );
   });
 
   const changed = await work.db
@@ -41,7 +48,9 @@ export async function changeStatus(work: Work, request: RequestRow, status: Requ
       db
         .insertInto('request_events')
         .columns(['request_id', 'status', 'at', 'actor_id', 'reason'])
-        .expression(sql`select ${request.id}, unnest(${path}::text[]), ${work.now}, ${move.actorId ?? null}, ${move.reason ?? null}`),
+        .expression(
+          sql`select ${request.id}, unnest(${path}::text[]), ${work.now}, ${move.actorId ?? null}, ${move.reason ?? null}`,
+        ),
     )
     .updateTable('requests')
     .set({ ...move.changes, status })
@@ -52,7 +61,9 @@ export async function changeStatus(work: Work, request: RequestRow, status: Requ
   const lostTechnician = isJob(request.status) && !changed.technician_id;
   notifyRequester(work, changed, lostTechnician ? `again_${status}` : status);
   for (const member of [changed.requester_id, changed.technician_id]) {
-    if (member) for (const step of path) work.publish(member, { type: 'job.status', requestId: request.id, status: step });
+    if (member)
+      for (const step of path)
+        work.publish(member, { type: 'job.status', requestId: request.id, status: step });
   }
   return changed;
 }

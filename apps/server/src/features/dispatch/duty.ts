@@ -14,7 +14,11 @@ import type { RequestRow } from './tables';
 
 /** Locks a technician, and the request that they have been offered or are working on. */
 export async function lockDuty(work: Work, technicianId: string) {
-  const engagement = work.db.selectFrom('offers').select('request_id').where('technician_id', '=', technicianId).where(ENGAGED);
+  const engagement = work.db
+    .selectFrom('offers')
+    .select('request_id')
+    .where('technician_id', '=', technicianId)
+    .where(ENGAGED);
   const lockTheirRequest = async () => {
     const offer = await engagement.executeTakeFirst();
     return offer && lockRequest(work, offer.request_id);
@@ -23,7 +27,10 @@ export async function lockDuty(work: Work, technicianId: string) {
   const technician = await lockTechnician(work, technicianId);
   // An offer may have been made, or have ended, while each lock was awaited.
   const request = await lockTheirRequest();
-  return { technician, request: request && (await engagement.executeTakeFirst()) ? request : undefined };
+  return {
+    technician,
+    request: request && (await engagement.executeTakeFirst()) ? request : undefined,
+  };
 }
 
 /** Matches a request again without its technician, unless they are already on site. */
@@ -50,4 +57,3 @@ export async function standDown(work: Work, userId: string) {
   if (technician) await updateTechnician(work, userId, { available: false });
   await passOn(work, request);
 }
-

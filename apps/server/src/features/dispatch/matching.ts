@@ -43,7 +43,8 @@ export interface Candidate {
 
 export async function findCandidate({ db, clock }: Context, need: Need) {
   const { own, ofOffers } = skipConditions(need, clock.now());
-  const noneOf = (conditions: object) => sql`not (${sql.join(Object.values(conditions), sql` or `)})`;
+  const noneOf = (conditions: object) =>
+    sql`not (${sql.join(Object.values(conditions), sql` or `)})`;
   const bestFirst = sql`order by metres, rating_avg desc nulls last, user_id`;
   const { rows } = await sql<Candidate>`
     select best.user_id as "technicianId", best.metres

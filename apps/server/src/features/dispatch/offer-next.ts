@@ -17,9 +17,15 @@ const SEARCH_SECONDS = 2 * HOUR;
 /** Offers a request that has no offer or technician to the closest candidate, or hands it to support. */
 export async function offerNext(work: Work, request: RequestRow, cause: Cause = {}) {
   if (await offerToClosest(work, request)) {
-    return markWaiting(work, request, 'dispatched', { ...cause, changes: { offers_made: request.offers_made + 1 } });
+    return markWaiting(work, request, 'dispatched', {
+      ...cause,
+      changes: { offers_made: request.offers_made + 1 },
+    });
   }
-  return markWaiting(work, request, 'unmatched', { ...cause, changes: await callInSupport(work, request) });
+  return markWaiting(work, request, 'unmatched', {
+    ...cause,
+    changes: await callInSupport(work, request),
+  });
 }
 
 async function offerToClosest(work: Work, request: RequestRow) {
@@ -38,7 +44,8 @@ async function callInSupport(work: Work, request: RequestRow): Promise<RequestCh
   const searchUntil = opened ? addSeconds(work.now, SEARCH_SECONDS) : request.search_until;
   return {
     advise_at: opened ? addSeconds(work.now, ADVISE_AFTER_SECONDS) : request.advise_at,
-    search_until: searchUntil && request.offers_made >= MAX_AUTOMATIC_OFFERS ? work.now : searchUntil,
+    search_until:
+      searchUntil && request.offers_made >= MAX_AUTOMATIC_OFFERS ? work.now : searchUntil,
   };
 }
 
@@ -49,8 +56,18 @@ export function markWaiting(
   status: 'dispatched' | 'unmatched',
   move: Cause & { changes?: RequestChanges },
 ) {
-  const changes = { ...move.changes, technician_id: null, accepted_at: null, progress_check_at: null, stall: null };
+  const changes = {
+    ...move.changes,
+    technician_id: null,
+    accepted_at: null,
+    progress_check_at: null,
+    stall: null,
+  };
   if (request.status === status) return updateRequest(work, request, changes);
   if (request.status !== 'submitted') refreshSupport(work);
-  return changeStatus(work, request, status, { ...move, changes, via: canMove(request.status, status) ? [] : ['matching'] });
+  return changeStatus(work, request, status, {
+    ...move,
+    changes,
+    via: canMove(request.status, status) ? [] : ['matching'],
+  });
 }

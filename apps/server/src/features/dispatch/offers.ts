@@ -13,8 +13,17 @@ import { ENGAGED } from './rows';
 import type { OfferRow, RequestRow } from './tables';
 
 /** False if another request, a suspension or going off duty got to the technician first. */
-export async function makeOffer(work: Work, request: RequestRow, candidate: Candidate, offeredBy?: string) {
-  const offer = { id: randomUUID(), expires_at: addSeconds(work.now, OFFER_SECONDS), distance_m: candidate.metres };
+export async function makeOffer(
+  work: Work,
+  request: RequestRow,
+  candidate: Candidate,
+  offeredBy?: string,
+) {
+  const offer = {
+    id: randomUUID(),
+    expires_at: addSeconds(work.now, OFFER_SECONDS),
+    distance_m: candidate.metres,
+  };
   // KEY SHARE waits for `lockTechnician` but not for position writes; the unique index does the rest.
   const { numAffectedRows } = await sql`
     insert into offers (id, request_id, technician_id, offered_by, state, created_at, expires_at, distance_m)
@@ -43,11 +52,17 @@ export async function makeOffer(work: Work, request: RequestRow, candidate: Cand
 
 /** The request's live offer or accepted one: it never has more than one of the two. */
 export const findEngagement = ({ db }: Work, requestId: string) =>
-  db.selectFrom('offers').selectAll().where('request_id', '=', requestId).where(ENGAGED).executeTakeFirst();
+  db
+    .selectFrom('offers')
+    .selectAll()
+    .where('request_id', '=', requestId)
+    .where(ENGAGED)
+    .executeTakeFirst();
 
 export async function setOfferState(work: Work, offer: OfferRow, state: OfferRow['state']) {
   await work.db.updateTable('offers').set({ state }).where('id', '=', offer.id).execute();
   if (offer.state !== 'live') return;
   await dropWaiting(work, [`offer:${offer.id}`], 'expired');
-  if (state !== 'accepted') work.publish(offer.technician_id, { type: 'offer.expire', id: offer.id });
+  if (state !== 'accepted')
+    work.publish(offer.technician_id, { type: 'offer.expire', id: offer.id });
 }

@@ -18,7 +18,11 @@ const NUDGE_SECONDS = 3 * MINUTE;
 const STALL_SECONDS = { accepted: 6 * MINUTE, en_route: 10 * MINUTE };
 
 /** Starts the clock against which a technician's approach is judged. */
-export function watchProgress(now: Date, request: RequestRow, technician: TechnicianRow): RequestChanges {
+export function watchProgress(
+  now: Date,
+  request: RequestRow,
+  technician: TechnicianRow,
+): RequestChanges {
   const position = positionOf(technician);
   return {
     stall: null,
@@ -33,12 +37,18 @@ function latestProgress(request: RequestRow, since: Date, technician?: Technicia
   if (position) {
     const metres = distanceMetres(position.point, request);
     const closer = metres <= (request.closest_m ?? Infinity) - PROGRESS_METRES;
-    if (closer) return { progress_at: position.at > since ? position.at : since, closest_m: metres };
+    if (closer)
+      return { progress_at: position.at > since ? position.at : since, closest_m: metres };
   }
   return { progress_at: since, closest_m: request.closest_m };
 }
 
-async function announce(work: Work, request: RequestRow, technicianId: string, stall: RequestRow['stall']) {
+async function announce(
+  work: Work,
+  request: RequestRow,
+  technicianId: string,
+  stall: RequestRow['stall'],
+) {
   const { id, requester_id: userId, category } = request;
   work.publish(userId, { type: 'refresh', topic: 'requests' });
   if (stall === 'stalled') {
@@ -48,7 +58,12 @@ async function announce(work: Work, request: RequestRow, technicianId: string, s
     await closeSupportItems(work, id, ['stalled']);
   }
   if (stall) {
-    work.notify({ userId: technicianId, sms: 'opted_in', message: `dispatch:notices.technician_${stall}`, link: '/work' });
+    work.notify({
+      userId: technicianId,
+      sms: 'opted_in',
+      message: `dispatch:notices.technician_${stall}`,
+      link: '/work',
+    });
   }
 }
 
@@ -66,8 +81,15 @@ async function checkProgress(work: Work, id: string) {
   if (stall !== request.stall) await announce(work, request, technicianId, stall);
 
   // On a whole number of checks since the last progress, so that each limit is met on the dot.
-  const progress_check_at = addSeconds(work.now, CHECK_EVERY_SECONDS - (idleSeconds % CHECK_EVERY_SECONDS));
-  await work.db.updateTable('requests').set({ ...progress, stall, progress_check_at }).where('id', '=', id).execute();
+  const progress_check_at = addSeconds(
+    work.now,
+    CHECK_EVERY_SECONDS - (idleSeconds % CHECK_EVERY_SECONDS),
+  );
+  await work.db
+    .updateTable('requests')
+    .set({ ...progress, stall, progress_check_at })
+    .where('id', '=', id)
+    .execute();
   return true;
 }
 
@@ -77,7 +99,13 @@ export const noticeStalledJobs: Sweep = {
   everyMs: 2000,
   run: (context) =>
     handleDueRows(context, {
-      find: (now) => context.db.selectFrom('requests').select('id').where('progress_check_at', '<=', now).limit(SWEEP_BATCH).execute(),
+      find: (now) =>
+        context.db
+          .selectFrom('requests')
+          .select('id')
+          .where('progress_check_at', '<=', now)
+          .limit(SWEEP_BATCH)
+          .execute(),
       handle: (work, { id }) => checkProgress(work, id),
     }),
 };

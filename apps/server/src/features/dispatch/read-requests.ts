@@ -20,7 +20,11 @@ export async function readRequest(context: Context, id: string, readerId: string
   return requestView(context, found(isMember ? row : undefined), readerId);
 }
 
-export async function listRequests(context: Context, readerId: string, query: { cursor?: string; only?: 'current' }) {
+export async function listRequests(
+  context: Context,
+  readerId: string,
+  query: { cursor?: string; only?: 'current' },
+) {
   const cursor = readCursor(query.cursor);
   const latestAs = (member: string) => sql`(
     select id from requests where ${sql.ref(member)} = ${readerId}
@@ -28,7 +32,10 @@ export async function listRequests(context: Context, readerId: string, query: { 
     ${query.only ? sql`and status not in ('paid', 'cancelled')` : sql``}
     order by created_at desc, id desc limit ${PAGE_PROBE}
   )`;
-  const ids = sql.join((query.only ? ['requester_id'] : ['requester_id', 'technician_id']).map(latestAs), sql` union all `);
+  const ids = sql.join(
+    (query.only ? ['requester_id'] : ['requester_id', 'technician_id']).map(latestAs),
+    sql` union all `,
+  );
   const latest = await requestsInFull(context)
     .where('id', '=', sql<string>`any(array(${ids}))`)
     .orderBy('created_at', 'desc')

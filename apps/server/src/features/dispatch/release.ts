@@ -12,14 +12,19 @@ import { lockRequestAs } from './rows';
 import type { RequestRow } from './tables';
 
 /** Frees whoever holds a locked request's offer or job. `notice` tells one who had accepted why. */
-export async function releaseTechnician(work: Work, request: RequestRow, notice?: 'job_cancelled' | 'job_reassigned') {
+export async function releaseTechnician(
+  work: Work,
+  request: RequestRow,
+  notice?: 'job_cancelled' | 'job_reassigned',
+) {
   const offer = await findEngagement(work, request.id);
   if (!offer) return;
   await setOfferState(work, offer, offer.state === 'live' ? 'withdrawn' : 'left');
   if (offer.state === 'live') return;
   await closeSupportItems(work, request.id, ['stalled']);
   const userId = offer.technician_id;
-  for (const topic of ['work', 'requests', 'threads']) work.publish(userId, { type: 'refresh', topic });
+  for (const topic of ['work', 'requests', 'threads'])
+    work.publish(userId, { type: 'refresh', topic });
   if (!notice) return;
   work.notify({
     userId,
@@ -32,7 +37,12 @@ export async function releaseTechnician(work: Work, request: RequestRow, notice?
   });
 }
 
-export const withdrawFromJob = (context: Context, id: string, technicianId: string, reason: string) =>
+export const withdrawFromJob = (
+  context: Context,
+  id: string,
+  technicianId: string,
+  reason: string,
+) =>
   transact(context, async (work) => {
     const request = await lockRequestAs(work, id, 'technician_id', technicianId);
     if (request.status === 'cancelled') throw new Refusal(requestErrors.request_cancelled);

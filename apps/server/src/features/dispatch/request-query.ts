@@ -6,7 +6,10 @@ import type { Context } from '#platform/context';
 
 import type { PhotoRow } from './tables';
 
-type JoinedTechnician = Omit<TechnicianRow, 'location_at'> & { name: string; location_at: string | null };
+type JoinedTechnician = Omit<TechnicianRow, 'location_at'> & {
+  name: string;
+  location_at: string | null;
+};
 
 /** Requests with all that their views need, in one statement. */
 export const requestsInFull = ({ db }: Context) =>

@@ -43,8 +43,13 @@ const requesterSide: Feature = ({ context, route }) => {
 
 const technicianSide: Feature = ({ context, route, onFrame }) => {
   const reportFix = createTracker(context);
-  route(technicianRoutes.reportFix, async ({ caller, body }) => ({ duty: await reportFix(caller.id, body) }) as const);
-  onFrame('tech.location', technicianRoutes.reportFix.access, (caller, fix) => reportFix(caller.id, fix));
+  route(
+    technicianRoutes.reportFix,
+    async ({ caller, body }) => ({ duty: await reportFix(caller.id, body) }) as const,
+  );
+  onFrame('tech.location', technicianRoutes.reportFix.access, (caller, fix) =>
+    reportFix(caller.id, fix),
+  );
 
   route(technicianRoutes.setAvailability, async ({ caller, body }) =>
     technicianView(context, await setAvailability(context, caller.id, body.available)),
@@ -61,7 +66,9 @@ const technicianSide: Feature = ({ context, route, onFrame }) => {
     return readRequest(context, params.id, caller.id);
   });
 
-  route(requestRoutes.withdraw, ({ caller, params, body }) => withdrawFromJob(context, params.id, caller.id, body.reason));
+  route(requestRoutes.withdraw, ({ caller, params, body }) =>
+    withdrawFromJob(context, params.id, caller.id, body.reason),
+  );
 };
 
 export const dispatch: Feature = async (registry) => {

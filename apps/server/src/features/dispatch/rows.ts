@@ -10,19 +10,31 @@ export const ENGAGED = sql<boolean>`state in ('live', 'accepted')`;
 export const ON_JOB = sql<boolean>`status in ('accepted', 'en_route', 'on_site')`;
 
 // Locks are taken in one order: request, then technician, then offer.
-const locking = ({ db }: Work, id: string) => db.selectFrom('requests').selectAll().where('id', '=', id).forNoKeyUpdate();
+const locking = ({ db }: Work, id: string) =>
+  db.selectFrom('requests').selectAll().where('id', '=', id).forNoKeyUpdate();
 
 export const lockRequest = (work: Work, id: string) => locking(work, id).executeTakeFirst();
 
 /** For sweeps: a request that someone else holds is left for the next turn. */
-export const tryLockRequest = (work: Work, id: string) => locking(work, id).skipLocked().executeTakeFirst();
+export const tryLockRequest = (work: Work, id: string) =>
+  locking(work, id).skipLocked().executeTakeFirst();
 
-export async function lockRequestAs(work: Work, id: string, member: 'requester_id' | 'technician_id', userId: string) {
+export async function lockRequestAs(
+  work: Work,
+  id: string,
+  member: 'requester_id' | 'technician_id',
+  userId: string,
+) {
   return found(await locking(work, id).where(member, '=', userId).executeTakeFirst());
 }
 
 /** For a change that is not one of status, but that the requester should see. */
 export function updateRequest(work: Work, request: RequestRow, changes: RequestChanges) {
   work.publish(request.requester_id, { type: 'refresh', topic: 'requests' });
-  return work.db.updateTable('requests').set(changes).where('id', '=', request.id).returningAll().executeTakeFirstOrThrow();
+  return work.db
+    .updateTable('requests')
+    .set(changes)
+    .where('id', '=', request.id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }

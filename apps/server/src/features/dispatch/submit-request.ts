@@ -17,14 +17,29 @@ import { transact, type Work } from '#platform/work';
 import { offerNext } from './offer-next';
 
 // Enough for a manager in a storm.
-const REQUESTS: Budget = { name: 'requests', limit: 60, windowSeconds: 10 * MINUTE, error: requestErrors.too_many_requests };
+const REQUESTS: Budget = {
+  name: 'requests',
+  limit: 60,
+  windowSeconds: 10 * MINUTE,
+  error: requestErrors.too_many_requests,
+};
 
-async function locate(context: Context, { address = '', lat, lng, precision = 'address' }: NewRequest): Promise<Place> {
-  return lat === undefined || lng === undefined ? geocode(context, address) : { lat, lng, precision };
+async function locate(
+  context: Context,
+  { address = '', lat, lng, precision = 'address' }: NewRequest,
+): Promise<Place> {
+  return lat === undefined || lng === undefined
+    ? geocode(context, address)
+    : { lat, lng, precision };
 }
 
 async function checkRepeat(work: Work, id: string, requesterId: string, contentHash: string) {
-  const first = await work.db.selectFrom('requests').select('content_hash').where('id', '=', id).where('requester_id', '=', requesterId).executeTakeFirst();
+  const first = await work.db
+    .selectFrom('requests')
+    .select('content_hash')
+    .where('id', '=', id)
+    .where('requester_id', '=', requesterId)
+    .executeTakeFirst();
   if (found(first).content_hash !== contentHash) throw new Refusal(commonErrors.id_reused);
 }
 
@@ -47,12 +62,26 @@ export async function submitRequest(context: Context, requesterId: string, input
       .with('request', (db) =>
         db
           .insertInto('requests')
-          .values({ id, requester_id: requesterId, ...content, content_hash, household_id, lat, lng, precision, status: 'submitted', created_at: work.now })
+          .values({
+            id,
+            requester_id: requesterId,
+            ...content,
+            content_hash,
+            household_id,
+            lat,
+            lng,
+            precision,
+            status: 'submitted',
+            created_at: work.now,
+          })
           .onConflict((conflict) => conflict.column('id').doNothing())
           .returningAll(),
       )
       .with('event', (db) =>
-        db.insertInto('request_events').columns(['request_id', 'status', 'at']).expression(sql`select id, status, created_at from request`),
+        db
+          .insertInto('request_events')
+          .columns(['request_id', 'status', 'at'])
+          .expression(sql`select id, status, created_at from request`),
       )
       .selectFrom('request')
       .selectAll()

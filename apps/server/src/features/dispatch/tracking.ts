@@ -33,7 +33,9 @@ interface Outcome {
 }
 
 async function storeFixes({ db }: Context, fixes: TimedFix[]) {
-  const newest = new Map(fixes.toSorted((one, other) => one.atMs - other.atMs).map((fix) => [fix.id, fix]));
+  const newest = new Map(
+    fixes.toSorted((one, other) => one.atMs - other.atMs).map((fix) => [fix.id, fix]),
+  );
   // In id order, so that two processes lock rows in the same order.
   const batch = [...newest.values()]
     .sort((one, other) => (one.id < other.id ? -1 : 1))
@@ -64,8 +66,17 @@ async function storeFixes({ db }: Context, fixes: TimedFix[]) {
 
 async function share(context: Context, job: Job, { lat, lng, ageMs = 0 }: Fix) {
   const eta = await estimateEta(context, { lat, lng }, job);
-  const position = { lat, lng, ageSeconds: Math.floor(ageMs / 1000), etaSeconds: eta.seconds, etaSource: eta.source };
-  context.bus.publish('frame', { to: job.requester_id, frame: { type: 'tech.location', requestId: job.id, ...position } });
+  const position = {
+    lat,
+    lng,
+    ageSeconds: Math.floor(ageMs / 1000),
+    etaSeconds: eta.seconds,
+    etaSource: eta.source,
+  };
+  context.bus.publish('frame', {
+    to: job.requester_id,
+    frame: { type: 'tech.location', requestId: job.id, ...position },
+  });
 }
 
 /** Stores fixes in batches, and passes each on to the requester until the technician is on site. */
@@ -75,7 +86,9 @@ export function createTracker(context: Context) {
   return async function reportFix(id: string, fix: Fix) {
     if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M) throw new Refusal(technicianErrors.fix_too_vague);
     const atMs = context.clock.now().getTime() - Math.round(fix.ageMs ?? 0);
-    const { stored, available, job } = withDetails(await store({ id, lat: fix.lat, lng: fix.lng, atMs }));
+    const { stored, available, job } = withDetails(
+      await store({ id, lat: fix.lat, lng: fix.lng, atMs }),
+    );
     if (!job || !isTravelling(job.status)) return available ? 'waiting' : 'off';
     if (stored) await share(context, job, fix);
     return 'on_job';

@@ -9,7 +9,8 @@ import { findCandidate } from './matching';
 import { offerNext } from './offer-next';
 import { tryLockRequest, updateRequest } from './rows';
 
-const unmatched = ({ db }: Context) => db.selectFrom('requests').where('status', '=', sql.lit('unmatched'));
+const unmatched = ({ db }: Context) =>
+  db.selectFrom('requests').where('status', '=', sql.lit('unmatched'));
 
 /** One at a time, so that whoever has waited longest gets a technician who has come free. */
 export const keepSearching: Sweep = {
@@ -36,7 +37,12 @@ export const adviseTryingElsewhere: Sweep = {
   everyMs: 5000,
   run: (context) =>
     handleDueRows(context, {
-      find: (now) => unmatched(context).select('id').where(sql`least(advise_at, search_until)`, '<=', now).limit(SWEEP_BATCH).execute(),
+      find: (now) =>
+        unmatched(context)
+          .select('id')
+          .where(sql`least(advise_at, search_until)`, '<=', now)
+          .limit(SWEEP_BATCH)
+          .execute(),
       async handle(work, { id }) {
         const request = await tryLockRequest(work, id);
         if (request?.status !== 'unmatched') return false;

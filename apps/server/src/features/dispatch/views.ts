@@ -24,7 +24,11 @@ async function approachOf(context: Context, row: FullRequest) {
   };
 }
 
-async function technicianCard(context: Context, row: FullRequest, isMember: boolean): Promise<AssignedTechnician | null> {
+async function technicianCard(
+  context: Context,
+  row: FullRequest,
+  isMember: boolean,
+): Promise<AssignedTechnician | null> {
   const { technician } = row;
   if (!technician) return null;
   return {
@@ -44,10 +48,18 @@ async function technicianCard(context: Context, row: FullRequest, isMember: bool
 const homeNotesOf = (context: Context, row: FullRequest) =>
   row.household_id === null
     ? null
-    : homeNotesForJob(context, { householdId: row.household_id, point: row, withAccessNote: row.share_access_note });
+    : homeNotesForJob(context, {
+        householdId: row.household_id,
+        point: row,
+        withAccessNote: row.share_access_note,
+      });
 
 /** A request as its requester, its technician or (for anyone else) a support agent sees it. */
-export async function requestView(context: Context, row: FullRequest, readerId: string): Promise<RepairRequest> {
+export async function requestView(
+  context: Context,
+  row: FullRequest,
+  readerId: string,
+): Promise<RepairRequest> {
   const isRequester = readerId === row.requester_id;
   const isWorkingOnIt = readerId === row.technician_id && isJob(row.status);
   const isMember = isRequester || isWorkingOnIt;

@@ -8,7 +8,8 @@ import { Refusal } from '#platform/errors';
 import { transact, type Work } from '#platform/work';
 
 async function leaveRole(work: Work, user: UserRow) {
-  if (user.role === 'manager' || user.role === 'support') throw new Refusal(accountErrors.role_fixed);
+  if (user.role === 'manager' || user.role === 'support')
+    throw new Refusal(accountErrors.role_fixed);
   await standDown(work, user.id);
 }
 

@@ -22,7 +22,11 @@ function contentTypeOf(content: Buffer) {
   throw new Refusal(technicianErrors.document_type);
 }
 
-export async function addDocument(context: Context, technicianId: string, { name, content }: Upload) {
+export async function addDocument(
+  context: Context,
+  technicianId: string,
+  { name, content }: Upload,
+) {
   const document = {
     id: randomUUID(),
     technician_id: technicianId,
@@ -45,8 +49,13 @@ export async function addDocument(context: Context, technicianId: string, { name
 
 async function admitDocument(work: Work, id: string) {
   const technician = withDetails(await lockTechnician(work, id));
-  const held = await work.db.selectFrom('technician_documents').select('id').where('technician_id', '=', id).execute();
-  if (held.length >= MAX_DOCUMENTS) throw new Refusal(technicianErrors.document_limit, { values: { limit: MAX_DOCUMENTS } });
+  const held = await work.db
+    .selectFrom('technician_documents')
+    .select('id')
+    .where('technician_id', '=', id)
+    .execute();
+  if (held.length >= MAX_DOCUMENTS)
+    throw new Refusal(technicianErrors.document_limit, { values: { limit: MAX_DOCUMENTS } });
   refreshSupport(work);
   if (technician.vetting !== 'pending') return;
   // A new document is how a refused applicant tries again.

@@ -21,7 +21,11 @@ async function warnSome(work: Work) {
     ))
     returning user_id, fix_warnings`.execute(work.db);
   for (const { user_id: userId, fix_warnings: warnings } of rows) {
-    work.notify({ userId, message: `technicians:notices.${warnings === 1 ? 'fix_ageing' : 'fix_stale'}`, link: '/work' });
+    work.notify({
+      userId,
+      message: `technicians:notices.${warnings === 1 ? 'fix_ageing' : 'fix_stale'}`,
+      link: '/work',
+    });
   }
   return rows.length;
 }

@@ -17,10 +17,16 @@ function boxAround({ lat, lng }: Point, metres: number) {
   const angle = (metres + 1) / EARTH_RADIUS_M;
   const [south, north] = [lat - toDegrees(angle), lat + toDegrees(angle)];
   const rows = { first_row: rowOf(Math.max(south, -90)), last_row: rowOf(Math.min(north, 90)) };
-  if (south <= -90 || north >= 90) return { metres, ...rows, first_column: 0, last_column: COLUMNS - 1 };
+  if (south <= -90 || north >= 90)
+    return { metres, ...rows, first_column: 0, last_column: COLUMNS - 1 };
   const reach = toDegrees(Math.asin(Math.sin(angle) / Math.cos(toRadians(lat))));
   const turn = lng - reach < -180 ? COLUMNS : 0;
-  return { metres, ...rows, first_column: columnOf(lng - reach) + turn, last_column: columnOf(lng + reach) + turn };
+  return {
+    metres,
+    ...rows,
+    first_column: columnOf(lng - reach) + turn,
+    last_column: columnOf(lng + reach) + turn,
+  };
 }
 
 /** A table `ring` with a row for each radius, in order, for `techniciansInRing` to read. */

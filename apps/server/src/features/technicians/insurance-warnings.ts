@@ -7,7 +7,8 @@ const FIRST_WARNING_DAYS = 30;
 // The last is the day after expiry, when cover has lapsed.
 const LATER_WARNING_DAYS = [7, 1, -1];
 
-const daysBefore = (date: string, days: number) => calendarDateOf(addSeconds(new Date(date), -days * DAY));
+const daysBefore = (date: string, days: number) =>
+  calendarDateOf(addSeconds(new Date(date), -days * DAY));
 
 export const firstWarningDate = (expiry: string) => daysBefore(expiry, FIRST_WARNING_DAYS);
 
@@ -18,7 +19,12 @@ export const warnOfInsuranceExpiry: Sweep = {
   run: (context) =>
     handleDueRows(context, {
       find: (now) =>
-        context.db.selectFrom('technicians').select('user_id').where('insurance_warn_on', '<=', calendarDateOf(now)).limit(SWEEP_BATCH).execute(),
+        context.db
+          .selectFrom('technicians')
+          .select('user_id')
+          .where('insurance_warn_on', '<=', calendarDateOf(now))
+          .limit(SWEEP_BATCH)
+          .execute(),
       async handle(work, { user_id: id }) {
         const today = calendarDateOf(work.now);
         const due = await work.db
@@ -32,7 +38,9 @@ export const warnOfInsuranceExpiry: Sweep = {
         if (!due) return false;
         const daysLeft = secondsBetween(new Date(today), new Date(due.expiry)) / DAY;
         const next = LATER_WARNING_DAYS.find((days) => days < daysLeft);
-        await updateTechnician(work, id, { insurance_warn_on: next === undefined ? null : daysBefore(due.expiry, next) });
+        await updateTechnician(work, id, {
+          insurance_warn_on: next === undefined ? null : daysBefore(due.expiry, next),
+        });
         work.notify({
           userId: id,
           sms: 'opted_in',

@@ -8,12 +8,15 @@ import type { Work } from '#platform/work';
 
 import type { TechnicianRow } from './tables';
 
-const byId = ({ db }: Context, id: string) => db.selectFrom('technicians').selectAll().where('user_id', '=', id);
+const byId = ({ db }: Context, id: string) =>
+  db.selectFrom('technicians').selectAll().where('user_id', '=', id);
 
-export const findTechnician = (context: Context, id: string) => byId(context, id).executeTakeFirst();
+export const findTechnician = (context: Context, id: string) =>
+  byId(context, id).executeTakeFirst();
 
 /** Waits for any offer being made to them, and holds off new ones. */
-export const lockTechnician = (work: Work, id: string) => byId(work, id).forUpdate().executeTakeFirst();
+export const lockTechnician = (work: Work, id: string) =>
+  byId(work, id).forUpdate().executeTakeFirst();
 
 /** For the caller's own row, which is missing until they have saved their details. */
 export function withDetails<Row>(row: Row | undefined): Row {
@@ -21,10 +24,25 @@ export function withDetails<Row>(row: Row | undefined): Row {
   return row;
 }
 
-export function updateTechnician(work: Work, id: string, changes: Updateable<Tables['technicians']>) {
+export function updateTechnician(
+  work: Work,
+  id: string,
+  changes: Updateable<Tables['technicians']>,
+) {
   work.publish(id, { type: 'refresh', topic: 'technician' });
-  return work.db.updateTable('technicians').set(changes).where('user_id', '=', id).returningAll().executeTakeFirstOrThrow();
+  return work.db
+    .updateTable('technicians')
+    .set(changes)
+    .where('user_id', '=', id)
+    .returningAll()
+    .executeTakeFirstOrThrow();
 }
 
-export const positionOf = ({ lat, lng, location_at }: Pick<TechnicianRow, 'lat' | 'lng' | 'location_at'>) =>
-  lat === null || lng === null || location_at === null ? undefined : { point: { lat, lng }, at: location_at };
+export const positionOf = ({
+  lat,
+  lng,
+  location_at,
+}: Pick<TechnicianRow, 'lat' | 'lng' | 'location_at'>) =>
+  lat === null || lng === null || location_at === null
+    ? undefined
+    : { point: { lat, lng }, at: location_at };

@@ -25,7 +25,10 @@ export const saveDetails = (context: Context, id: string, details: TechnicianDet
       .onConflict((conflict) => conflict.doNothing())
       .execute();
     const current = withDetails(await lockTechnician(work, id));
-    const vetted = current.vetting === 'pending' ? await apply(work, id, asked) : await amend(work, current, asked);
+    const vetted =
+      current.vetting === 'pending'
+        ? await apply(work, id, asked)
+        : await amend(work, current, asked);
     refreshSupport(work);
     return updateTechnician(work, id, { ...unvetted, ...vetted });
   });
@@ -37,7 +40,9 @@ async function apply(work: Work, id: string, asked: Credentials) {
 
 /** What was approved keeps working while anything new waits for support. */
 async function amend(work: Work, current: TechnicianRow, asked: Credentials) {
-  const categories = asked.categories.filter((category) => current.vetted_categories.includes(category));
+  const categories = asked.categories.filter((category) =>
+    current.vetted_categories.includes(category),
+  );
   if (sameCredentials(asked, { ...credentialsOf(current), categories })) {
     if (current.pending_change) await closeSupportItems(work, current.user_id, ['vetting']);
     return { categories, pending_change: null };

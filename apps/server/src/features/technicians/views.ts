@@ -8,7 +8,10 @@ import { credentialsOf, insuranceExpired } from './credentials';
 import type { TechnicianRow } from './tables';
 
 /** For the technician and for support. */
-export async function technicianView({ db, clock }: Context, row: TechnicianRow): Promise<Technician> {
+export async function technicianView(
+  { db, clock }: Context,
+  row: TechnicianRow,
+): Promise<Technician> {
   const now = clock.now();
   const documents = await db
     .selectFrom('technician_documents')

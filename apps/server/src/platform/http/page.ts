@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 
 import type { FastifyReply } from 'fastify';
 
-import { Html, html } from '../html';
+import { Html, html } from '@repair/contract/html';
 import { translate } from '../texts';
 
 export interface Page {

@@ -3,7 +3,7 @@ import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 
 import { Refusal } from '../errors';
-import { html } from '../html';
+import { html } from '@repair/contract/html';
 import { sendPage } from './page';
 
 const KIND_BY_STATUS: Record<number, ErrorKind> = {
