@@ -1,14 +1,6 @@
-import { existsSync } from 'node:fs';
-import path from 'node:path';
-
 import { defineConfig } from '@playwright/test';
 
-const NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
-const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome';
-
-const onPath = (process.env.PATH ?? '')
-  .split(path.delimiter)
-  .flatMap((directory) => NAMES.map((name) => path.join(directory, name)));
+import { findBrowser } from './scripts/find-browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -21,7 +13,7 @@ export default defineConfig({
   use: {
     // With none found, Playwright uses the Chromium that it installed itself.
     launchOptions: {
-      executablePath: process.env.CHROME_PATH ?? [...onPath, MAC_CHROME].find(existsSync),
+      executablePath: findBrowser(),
     },
     viewport: { width: 390, height: 844 },
     locale: 'en-US',

@@ -2,8 +2,6 @@ import type { Thread } from '@repair/contract/chat';
 
 import type { Caller, Context } from '#platform/context';
 
-import { jobTables } from './job-tables';
-
 export type Reader = Pick<Caller, 'id' | 'role'>;
 
 /** One person's place in one thread. */
@@ -50,7 +48,7 @@ export async function findMembership(
     };
   }
 
-  const job = await jobTables(db)
+  const job = await db
     .selectFrom('requests')
     .select(['requester_id', 'technician_id', 'accepted_at', 'status'])
     .where('id', '=', threadId)

@@ -14,7 +14,6 @@ import { keyedHash } from '#platform/signatures';
 import { transact, type Work } from '#platform/work';
 
 import { announceMessage, publishMessage } from './announce-message';
-import { jobTables } from './job-tables';
 import { findMembership, type Membership, type Reader } from './membership';
 import { messageView, senderName } from './views';
 
@@ -25,7 +24,7 @@ async function attachedPhotoId(work: Work, sender: Membership, photoUrl: string)
   const id = idField.safeParse(/\/media\/([^/?]+)/.exec(photoUrl)?.[1]).data;
   const photo =
     id &&
-    (await jobTables(work.db)
+    (await work.db
       .selectFrom('photos')
       .select('id')
       .where('id', '=', id)

@@ -5,7 +5,7 @@ import { commonErrors } from '@repair/contract/errors';
 import { mediaErrors } from '@repair/contract/media';
 import { MAX_PHOTOS } from '@repair/contract/requests';
 
-import { jobTables, type PhotoRow } from '#features/chat/job-tables';
+import type { PhotoRow } from '#features/dispatch/tables';
 import { findMembership, type Reader } from '#features/chat/membership';
 import { photoLink } from '#features/chat/views';
 import { MINUTE } from '#platform/clock';
@@ -50,11 +50,7 @@ async function admitUploader(context: Context, reader: Reader, { requestId, thre
 }
 
 async function earlierUpload({ db }: Context, { id, uploader_id, content_hash }: Identity) {
-  const row = await jobTables(db)
-    .selectFrom('photos')
-    .selectAll()
-    .where('id', '=', id)
-    .executeTakeFirst();
+  const row = await db.selectFrom('photos').selectAll().where('id', '=', id).executeTakeFirst();
   if (row && row.uploader_id !== uploader_id) throw new Refusal(commonErrors.not_found);
   if (row && row.content_hash !== content_hash) throw new Refusal(commonErrors.id_reused);
   return row;
@@ -62,7 +58,7 @@ async function earlierUpload({ db }: Context, { id, uploader_id, content_hash }:
 
 /** Undefined when the request is full. Its lock keeps two uploads from taking the same slot. */
 async function claimSlot(work: Work, requestId: string) {
-  const request = await jobTables(work.db)
+  const request = await work.db
     .selectFrom('requests')
     .select(['requester_id', 'technician_id'])
     .where('id', '=', requestId)
@@ -73,7 +69,7 @@ async function claimSlot(work: Work, requestId: string) {
   }
   if (request.technician_id)
     work.publish(request.technician_id, { type: 'refresh', topic: 'work' });
-  const taken = await jobTables(work.db)
+  const taken = await work.db
     .selectFrom('photos')
     .select('slot')
     .where('request_id', '=', requestId)
@@ -103,7 +99,7 @@ export async function addPhoto(
     const slot = requestId ? await claimSlot(work, requestId) : null;
     if (slot !== undefined) {
       const place = { request_id: requestId ?? null, thread_id: threadId ?? null, slot };
-      await jobTables(work.db)
+      await work.db
         .insertInto('photos')
         .values({ ...identity, ...place, ...size, file_id: fileId, uploaded_at: work.now })
         .onConflict((conflict) => conflict.column('id').doNothing())

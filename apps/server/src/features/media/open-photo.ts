@@ -2,7 +2,7 @@ import { commonErrors } from '@repair/contract/errors';
 import { mediaRoutes } from '@repair/contract/media';
 import { fillPath } from '@repair/contract/route';
 
-import { jobTables, type PhotoRow } from '#features/chat/job-tables';
+import type { PhotoRow } from '#features/dispatch/tables';
 import { findMembership, readableMessages, type Reader } from '#features/chat/membership';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
@@ -50,7 +50,7 @@ async function maySee(context: Context, reader: Reader, photo: PhotoRow) {
 
 export async function openPhoto(context: Context, id: string, caller?: Reader, signature?: string) {
   const reader = caller ?? (await readerOfLink(context, id, signature));
-  const photo = await jobTables(context.db)
+  const photo = await context.db
     .selectFrom('photos')
     .selectAll()
     .where('id', '=', id)
