@@ -6,10 +6,10 @@ import {
   mapLink,
   type ReceivedAlert,
 } from '@repair/contract/alerts';
+import { html } from '@repair/contract/html';
 
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
-import { html } from '@repair/contract/html';
 import type { Page } from '#platform/http/page';
 import { translate } from '#platform/texts';
 

@@ -1,6 +1,6 @@
 import type { Person } from '@repair/contract/household-facts';
-
 import { type Html, html } from '@repair/contract/html';
+
 import type { Page } from '#platform/http/page';
 import type { Settings } from '#platform/settings';
 import { translate } from '#platform/texts';

@@ -5,9 +5,9 @@ import { commonErrors } from '@repair/contract/errors';
 import { mediaErrors } from '@repair/contract/media';
 import { MAX_PHOTOS } from '@repair/contract/requests';
 
-import type { PhotoRow } from '#features/dispatch/tables';
 import { findMembership, type Reader } from '#features/chat/membership';
 import { photoLink } from '#features/chat/views';
+import type { PhotoRow } from '#features/dispatch/tables';
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';

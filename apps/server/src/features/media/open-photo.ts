@@ -2,8 +2,8 @@ import { commonErrors } from '@repair/contract/errors';
 import { mediaRoutes } from '@repair/contract/media';
 import { fillPath } from '@repair/contract/route';
 
-import type { PhotoRow } from '#features/dispatch/tables';
 import { findMembership, readableMessages, type Reader } from '#features/chat/membership';
+import type { PhotoRow } from '#features/dispatch/tables';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
 import { readStoredFile } from '#platform/files';

@@ -1,8 +1,8 @@
 import { createHash } from 'node:crypto';
 
+import { Html, html } from '@repair/contract/html';
 import type { FastifyReply } from 'fastify';
 
-import { Html, html } from '@repair/contract/html';
 import { translate } from '../texts';
 
 export interface Page {

@@ -1,9 +1,9 @@
 import { commonErrors, type ErrorKind } from '@repair/contract/errors';
+import { html } from '@repair/contract/html';
 import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 
 import { Refusal } from '../errors';
-import { html } from '@repair/contract/html';
 import { sendPage } from './page';
 
 const KIND_BY_STATUS: Record<number, ErrorKind> = {
