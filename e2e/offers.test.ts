@@ -174,7 +174,7 @@ test('support offers a stuck job beyond a radius, but never outside a category',
 
   await button(desk, /^Water damage/).click();
   await expect(screenTitle(desk)).toHaveText('Request');
-  const [electrician, plumber] = [0, 1].map((n) => desk.getByTestId('nearby-technician').nth(n));
+  const [plumber, electrician] = [0, 1].map((n) => desk.getByTestId('nearby-technician').nth(n));
   await expect(electrician).toContainText('Not their category');
   await expect(electrician.getByRole('button')).toHaveCount(0);
   await expect(plumber).toContainText('Outside their radius');

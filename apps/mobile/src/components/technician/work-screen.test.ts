@@ -10,6 +10,8 @@ import { fakeLocation } from '@testing/fakes/expo-location';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AccessibilityInfo, Platform } from 'react-native';
 
+import { useSharing } from '@/stores/sharing';
+
 const world = setUpServer();
 
 const press = async (name, role = 'button') =>
@@ -117,9 +119,13 @@ test('going on duty explains location first, and says why offers stop', async ()
   await screen.findByText('Ready for offers');
   await waitFor(() => expect(fakeLocation.updates).not.toBeNull());
 
+  await waitFor(() => expect(useSharing.getState().lastFixAt).not.toBeNull());
+
   fakeLocation.position = null;
+  await world.advance(10 * 60);
   advancePhoneClock(10 * 60);
   await screen.findByText('Offers stop in 5 min');
+  await world.advance(5 * 60);
   advancePhoneClock(5 * 60);
   await screen.findByText('Not receiving offers');
   fakeLocation.isSwitchedOn = false;

@@ -67,12 +67,10 @@ export async function markRead(context: Context, member: Membership, messageId: 
       .insertInto('thread_reads')
       .values({ user_id: member.readerId, thread_id: member.threadId, position, read_at: work.now })
       .onConflict((conflict) =>
-        conflict
-          .columns(['user_id', 'thread_id'])
-          .doUpdateSet({
-            position: sql`greatest(thread_reads.position, excluded.position)`,
-            read_at: work.now,
-          }),
+        conflict.columns(['user_id', 'thread_id']).doUpdateSet({
+          position: sql`greatest(thread_reads.position, excluded.position)`,
+          read_at: work.now,
+        }),
       )
       .execute();
     work.publish(member.readerId, { type: 'refresh', topic: 'threads' });
