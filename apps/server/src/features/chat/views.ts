@@ -1,11 +1,9 @@
 import type { Message } from '@repair/contract/chat';
-import { mediaRoutes } from '@repair/contract/media';
-import { fillPath } from '@repair/contract/route';
 import { sql } from 'kysely';
 
+import { photoLink } from '#features/dispatch/photo-view';
 import type { Context } from '#platform/context';
 import { maskContacts } from '#platform/masking/mask-contacts';
-import { signPath } from '#platform/signatures';
 
 import type { MessageRow } from './tables';
 
@@ -14,9 +12,6 @@ export type NamedMessageRow = MessageRow & { sender_name: string };
 export const senderName = sql<string>`(
   select display_name from users where users.id = messages.sender_id
 )`.as('sender_name');
-
-export const photoLink = (context: Context, id: string, readerId: string) =>
-  signPath(context, fillPath(mediaRoutes.get, { id }), readerId);
 
 export const messageView = (context: Context, row: NamedMessageRow, readerId: string): Message => ({
   id: row.id,

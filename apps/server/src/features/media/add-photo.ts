@@ -6,8 +6,7 @@ import { mediaErrors } from '@repair/contract/media';
 import { MAX_PHOTOS } from '@repair/contract/requests';
 
 import { findMembership, type Reader } from '#features/chat/membership';
-import { photoLink } from '#features/chat/views';
-import type { PhotoRow } from '#features/dispatch/tables';
+import { photoView } from '#features/dispatch/photo-view';
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
@@ -32,13 +31,6 @@ interface Identity {
   uploader_id: string;
   content_hash: string;
 }
-
-const photoView = (context: Context, { id, width, height }: PhotoRow, readerId: string) => ({
-  id,
-  url: photoLink(context, id, readerId),
-  width,
-  height,
-});
 
 async function admitUploader(context: Context, reader: Reader, { requestId, threadId }: Target) {
   const targetId = requestId ?? threadId;
