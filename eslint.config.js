@@ -15,7 +15,7 @@ const serverFloors = [
   ['cli'],
   ['demo'],
   ['server.ts'],
-  features('console', 'deletion', 'preferences'),
+  features('console', 'deletion', 'preferences', 'provider-sign-in'),
   features('reviews', 'community'),
   features('media', 'chat', 'payments'),
   features('dispatch', 'alerts'),

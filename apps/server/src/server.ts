@@ -1,5 +1,6 @@
 import type { AddressInfo } from 'node:net';
 
+import type { Route } from '@repair/contract/route';
 import { SOCKET_PATH } from '@repair/contract/socket';
 import type { Logger } from 'pino';
 
@@ -7,12 +8,17 @@ import { accounts } from '#features/accounts/routes';
 import { createAuthenticator } from '#features/accounts/sessions';
 import { alerts } from '#features/alerts/routes';
 import { chat } from '#features/chat/routes';
+import { community } from '#features/community/routes';
 import { supportConsole } from '#features/console/routes';
+import { deletion } from '#features/deletion/routes';
 import { dispatch } from '#features/dispatch/routes';
 import { household } from '#features/household/routes';
 import { media } from '#features/media/routes';
+import { payments } from '#features/payments/routes';
 import { places } from '#features/places/routes';
 import { preferences } from '#features/preferences/routes';
+import { providerSignIn } from '#features/provider-sign-in/routes';
+import { reviews } from '#features/reviews/routes';
 import { service } from '#features/service/routes';
 import { technicians } from '#features/technicians/routes';
 import type { Clock } from '#platform/clock';
@@ -36,6 +42,7 @@ import type { Providers } from '#providers/providers';
 const FEATURES: Feature[] = [
   service,
   accounts,
+  providerSignIn,
   places,
   technicians,
   household,
@@ -43,8 +50,12 @@ const FEATURES: Feature[] = [
   alerts,
   media,
   chat,
+  payments,
+  reviews,
+  community,
   preferences,
   supportConsole,
+  deletion,
 ];
 
 const UPKEEP_EVERY_MS = 60_000;
@@ -92,10 +103,16 @@ export async function startServer(options: ServerOptions) {
   http.get(SOCKET_PATH, { websocket: true }, sockets.accept);
   if (options.webRoot) await serveWebApp(http, options.webRoot);
 
+  const addRoute = createRouter(http, context, authenticate);
+  const routes: Route[] = [];
   const registry: Registry = {
     context,
     outbox,
-    route: createRouter(http, context, authenticate),
+    routes,
+    route(route, handle) {
+      routes.push(route);
+      addRoute(route, handle);
+    },
     sweep: sweeps.add,
     onFrame: sockets.onFrame,
     async catchUp() {

@@ -1,3 +1,5 @@
+import type { Route } from '@repair/contract/route';
+
 import type { Context } from './context';
 import type { Sweeps } from './deadlines';
 import type { AddRoute } from './http/routes';
@@ -8,6 +10,8 @@ import type { Sockets } from './realtime/sockets';
 export interface Registry {
   context: Context;
   route: AddRoute;
+  /** Every route being served, whole once the server listens. */
+  routes: readonly Route[];
   sweep: Sweeps['add'];
   onFrame: Sockets['onFrame'];
   outbox: Outbox;

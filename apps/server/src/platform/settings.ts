@@ -50,6 +50,9 @@ const environment = z.object({
     .regex(/^\+?\d{2,15}$/, 'must be digits')
     .default('911'),
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
+  OIDC_ISSUER: webAddress.optional(),
+  OIDC_CLIENT_ID: z.string().optional(),
+  OIDC_NAME: z.string().optional(),
   TRUST_PROXY: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
@@ -80,6 +83,7 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv) {
     currency: env.CURRENCY,
     emergencyNumber: env.EMERGENCY_NUMBER,
     mapsKey: env.GOOGLE_MAPS_WEB_KEY,
+    oidc: { issuer: env.OIDC_ISSUER, clientId: env.OIDC_CLIENT_ID, name: env.OIDC_NAME },
     trustProxy: env.TRUST_PROXY,
     logLevel: env.LOG_LEVEL ?? (mode === 'demo' ? 'warn' : 'info'),
   };

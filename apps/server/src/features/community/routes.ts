@@ -1,0 +1,3 @@
+import type { Feature } from '#platform/registry';
+
+export const community: Feature = () => undefined;

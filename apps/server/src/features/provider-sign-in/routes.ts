@@ -1,0 +1,3 @@
+import type { Feature } from '#platform/registry';
+
+export const providerSignIn: Feature = () => undefined;

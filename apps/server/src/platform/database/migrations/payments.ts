@@ -1,0 +1,1 @@
+export const payments = `select 1`;

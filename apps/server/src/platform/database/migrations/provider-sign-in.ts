@@ -1,0 +1,1 @@
+export const providerSignIn = `select 1`;
