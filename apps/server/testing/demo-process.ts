@@ -25,6 +25,42 @@ export const scratchDir = () => mkdtempSync(path.join(os.tmpdir(), 'repair-dispa
 export const runCli = (args, env = {}) =>
   spawnSync(process.execPath, [findCli(), ...args], { env: environment(env), encoding: 'utf8' });
 
+/** Runs a command of the built bin until its output gives an address that matches `announcement`. */
+async function startCli(args, env, announcement) {
+  const child = spawn(process.execPath, [findCli(), ...args], { env: environment(env) });
+  const exited = new Promise((resolve) => child.once('close', resolve));
+  let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  /** The first match in the output, once there is one. */
+  const printed = (pattern) =>
+    new Promise((resolve, reject) => {
+      const check = () => {
+        const match = pattern.exec(output);
+        if (!match) return;
+        child.stdout.off('data', check);
+        resolve(match);
+      };
+      child.stdout.on('data', check);
+      check();
+      void exited.then(() => reject(new Error(`The server stopped:\n${output}`)));
+    });
+  const [, url] = await printed(announcement);
+  return {
+    url,
+    pid: child.pid,
+    printed,
+    output: () => output,
+    stop(signal: NodeJS.Signals = 'SIGKILL') {
+      child.kill(signal);
+      return exited;
+    },
+  };
+}
+
+/** Runs the built `serve`. `env` gives it a DATA_DIR, and PROVIDERS or SMS_GATEWAY_URL. */
+export const startServeProcess = (env) =>
+  startCli(['serve'], { PUBLIC_URL: 'http://localhost', ...env }, /"url":"([^"]+)".*"listening"/);
+
 /**
  * Runs the built `demo` as a process of its own, and gives its world and `stop`. The database is
  * in memory unless `env` names a DATA_DIR or DATABASE_URL.
@@ -35,27 +71,16 @@ export async function startDemoServer({ empty = true, env = {} } = {}) {
     ...(empty ? ['--empty'] : []),
     ...(scratch && !env.DATABASE_URL ? ['--in-memory'] : []),
   ];
-  const child = spawn(process.execPath, [findCli(), 'demo', ...flags], {
-    env: environment({ DATA_DIR: scratch, ...env }),
-  });
-  const exited = new Promise((resolve) => child.once('exit', resolve));
-  let output = '';
-  const url = await new Promise((resolve, reject) => {
-    const read = (chunk) => {
-      output += chunk;
-      const address = /(http:\S+)\/app\//.exec(output)?.[1];
-      if (address) resolve(address);
-    };
-    child.stdout.on('data', read);
-    child.stderr.on('data', read);
-    child.once('close', () => reject(new Error(`The demo stopped:\n${output}`)));
-  });
+  const demo = await startCli(
+    ['demo', ...flags],
+    { DATA_DIR: scratch, ...env },
+    /(http:\S+)\/app\//,
+  );
   return {
-    ...createWorld(url),
-    output: () => output,
-    async stop(signal: NodeJS.Signals = 'SIGKILL') {
-      child.kill(signal);
-      const code = await exited;
+    ...createWorld(demo.url),
+    ...demo,
+    async stop(signal?: NodeJS.Signals) {
+      const code = await demo.stop(signal);
       if (scratch) rmSync(scratch, { recursive: true, force: true });
       return code;
     },

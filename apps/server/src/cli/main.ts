@@ -17,6 +17,11 @@ program
   .option('--in-memory', 'keep the database in memory, and forget it on exit')
   .action(async (options) => (await import('./demo')).runDemo(options));
 
+program
+  .command('serve')
+  .description('run it for real households')
+  .action(async () => (await import('./serve')).runServe());
+
 addImportCommands(program);
 
 try {

@@ -15,6 +15,16 @@ const DEFAULT_DATA_DIRS: Record<Mode, string> = {
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
+const proxy = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+]);
+// Trusting every address would let any client choose its own.
+const isProxy = (entry: string) => proxy.safeParse(entry).success && !entry.endsWith('/0');
+
 const environment = z.object({
   PORT: z.coerce.number().int().min(0).max(65535).default(4000),
   HOST: z.string().default('127.0.0.1'),
@@ -53,7 +63,13 @@ const environment = z.object({
   OIDC_ISSUER: webAddress.optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_NAME: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(
+      (list) => list.split(/\s*,\s*/).every(isProxy),
+      'must list the addresses of your proxies, such as loopback or 10.0.0.0/24',
+    )
+    .optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
 

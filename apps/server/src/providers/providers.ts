@@ -12,3 +12,6 @@ export interface Providers {
   /** Absent when no plans are sold. */
   billing?: Billing;
 }
+
+/** What the module named by `PROVIDERS` may export. */
+export type OperatorProviders = Partial<Notifier> & Pick<Providers, 'payments' | 'billing'>;
