@@ -23,7 +23,7 @@ export const contact = z.object({
 export type Contact = z.infer<typeof contact>;
 
 const label = requiredText(80);
-const inviteCode = requiredText(40).overwrite((typed) =>
+export const inviteCode = requiredText(40).overwrite((typed) =>
   typed
     .normalize('NFKC')
     .replace(/[\s\p{P}\p{Cf}]/gu, '')

@@ -11,7 +11,6 @@ export interface StoredOccupant {
 interface HouseholdsTable {
   id: Generated<string>;
   owner_id: string;
-  unit_id: string | null;
   address: string;
   lat: number | null;
   lng: number | null;

@@ -2,7 +2,6 @@ export const household = /* sql */ `
   create table households (
     id uuid primary key default gen_random_uuid(),
     owner_id uuid not null unique references users,
-    unit_id uuid,
     address text not null,
     lat double precision,
     lng double precision,

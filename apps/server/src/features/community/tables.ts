@@ -1,0 +1,54 @@
+import type { Plan, SubscriptionStatus } from '@repair/contract/community';
+import type { Precision } from '@repair/contract/places';
+import type { Generated, Selectable } from 'kysely';
+
+interface OrganisationsTable {
+  id: Generated<string>;
+  manager_id: string;
+  plan: Plan;
+  unit_limit: number;
+  sub_status: SubscriptionStatus;
+  subscription_id: string;
+  /** When to ask the store about the subscription again. */
+  verify_at: Date;
+  /** Counts changes to the subscription, so that a slow answer cannot undo a later one. */
+  version: Generated<number>;
+}
+
+export interface UnitRow {
+  id: string;
+  org_id: string;
+  label: string;
+  address: string;
+  lat: number | null;
+  lng: number | null;
+  precision: Precision | null;
+  invite_code: string | null;
+  invite_expires_at: Date | null;
+}
+
+export interface SafetyCheckRow {
+  id: string;
+  org_id: string;
+  started_at: Date;
+  closed_at: Date | null;
+}
+
+export type OrganisationRow = Selectable<OrganisationsTable>;
+
+declare module '#platform/database/tables' {
+  interface Tables {
+    organisations: OrganisationsTable;
+    units: UnitRow;
+    safety_checks: SafetyCheckRow;
+    /** Assigns a household to a unit by its owner, who may have saved no profile. */
+    residents: {
+      user_id: string;
+      unit_id: string;
+      /** The manager sees nothing from before this. */
+      joined_at: Date;
+      answered_check_id: string | null;
+      answered_at: Date | null;
+    };
+  }
+}
