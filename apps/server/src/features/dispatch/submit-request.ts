@@ -44,7 +44,11 @@ async function checkRepeat(work: Work, id: string, requesterId: string, contentH
 }
 
 /** Stores the request and makes its first offer in one transaction, and gives its id. */
-export async function submitRequest(context: Context, requesterId: string, input: NewRequest) {
+export async function submitRequest(
+  context: Context,
+  requesterId: string,
+  input: NewRequest & { unitId?: string },
+) {
   const id = input.id ?? randomUUID();
   const { lat, lng, precision } = await locate(context, input);
   const content = {
@@ -53,6 +57,7 @@ export async function submitRequest(context: Context, requesterId: string, input
     address: input.address ?? '',
     access_details: input.accessDetails ?? '',
     share_access_note: input.shareAccessNote ?? false,
+    unit_id: input.unitId ?? null,
   };
   const content_hash = sha256(JSON.stringify([content, input.lat, input.lng]));
   const household_id = (await findHomeId(context, requesterId, { lat, lng })) ?? null;
