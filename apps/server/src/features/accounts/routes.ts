@@ -30,10 +30,6 @@ export const accounts: Feature = async ({ context, route }) => {
     transact(context, (work) => endSessions(work, caller.id, { only: caller.sessionId })),
   );
 
-  route(accountRoutes.signOutOthers, ({ caller }) =>
-    transact(context, (work) => endSessions(work, caller.id, { except: caller.sessionId })),
-  );
-
   route(accountRoutes.me, async ({ caller }) => ownView(await loadUser(context, caller.id)));
   route(accountRoutes.registerDevice, ({ caller, body }) => registerDevice(context, caller, body));
   route(accountRoutes.withdrawDevice, ({ caller }) => withdrawDevice(context, caller));

@@ -85,6 +85,7 @@ export async function answerCall(work: Work, contact: KnownContact, answer: Answ
     userId: alert.user_id,
     message: 'alerts:notices.answered',
     params: { headline: translate(`alerts:answers.${answer}`, { name: own.label }) },
+    aboutUserId: contact.user_id ?? undefined,
     link: `/alerts/${alert.id}`,
     channel: 'alerts',
     priority: 'urgent',

@@ -3,7 +3,6 @@ import { networkRoutes } from '@repair/contract/network';
 
 import { loadUser } from '#features/accounts/users';
 import { sendPage } from '#platform/http/page';
-import { forgetSettledNotices } from '#platform/outbox/settle';
 import type { Feature } from '#platform/registry';
 import { transact } from '#platform/work';
 
@@ -39,7 +38,6 @@ const network: Feature = ({ context, route }) => {
 const sending: Feature = ({ context, route, sweep, outbox }) => {
   outbox.onSettled(TOPIC_KIND, followOutcomes, { fallsBack: true });
   sweep(remindUnanswered);
-  sweep(forgetSettledNotices);
 
   route(alertRoutes.send, ({ caller, body }) => sendAlert(context, caller.id, body));
   route(alertRoutes.list, ({ caller, query }) => listSent(context, caller.id, query.cursor));

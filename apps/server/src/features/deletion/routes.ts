@@ -1,3 +1,9 @@
+import { forgetSettledNotices } from '#platform/outbox/settle';
 import type { Feature } from '#platform/registry';
 
-export const deletion: Feature = () => undefined;
+import { removeStrayFiles } from './stray-files';
+
+export const deletion: Feature = ({ sweep }) => {
+  sweep(forgetSettledNotices);
+  sweep(removeStrayFiles);
+};

@@ -41,6 +41,8 @@ export interface OutboxTable {
 export interface Tables {
   installation: { name: string; value: string };
   rate_limits: { key: string; used: number; resets_at: Date };
+  /** Files that may have no row, and are removed at `check_at` if they have none. */
+  file_checks: { file_id: string; check_at: Date };
   outbox: OutboxTable;
 }
 
