@@ -24,13 +24,14 @@ export type BillLine = z.infer<typeof billLine>;
 export const totalOf = (lines: Pick<BillLine, 'amountMinor'>[]) =>
   lines.reduce((total, line) => total + line.amountMinor, 0);
 
-export const billLines = z
+export const isWithinLimit = (lines: Pick<BillLine, 'amountMinor'>[]) =>
+  totalOf(lines) <= MAX_AMOUNT_MINOR;
+
+const billLines = z
   .array(billLine)
   .min(1)
   .max(MAX_BILL_LINES)
-  .refine((lines) => totalOf(lines) <= MAX_AMOUNT_MINOR, {
-    params: { key: 'total_too_big', limit: MAX_AMOUNT_MINOR },
-  });
+  .refine(isWithinLimit, { params: { key: 'payments:total_too_big', limit: MAX_AMOUNT_MINOR } });
 
 export const isBillable = (status: RequestStatus) => status === 'on_site' || status === 'completed';
 
@@ -66,6 +67,8 @@ export const bill = z.object({
     })
     .nullable(),
   disputed: z.boolean(),
+  /** Support's reason for its latest refund or closing of a dispute. */
+  supportAnswer: z.string().nullable(),
   /** False on a server with no payment provider. */
   paymentsAvailable: z.boolean(),
 });
@@ -83,15 +86,16 @@ export const historyEntry = z.object({
 });
 export type HistoryEntry = z.infer<typeof historyEntry>;
 
+export const disputeAction = z.enum(['refund', 'close_dispute']);
+export type DisputeAction = z.infer<typeof disputeAction>;
+
 export const dispute = z.object({
   bill,
   /** What the requester wrote. */
   reason: z.string(),
-  /** The requester's support chat. */
-  threadId: id,
   actions: z.array(
     z.object({
-      action: z.enum(['refund', 'close_dispute']),
+      action: disputeAction,
       agentName: z.string(),
       reason: z.string(),
       at: instant,
@@ -139,7 +143,12 @@ export const paymentRoutes = defineRoutes({
     path: '/requests/:id/payment',
     summary: "Open the provider's payment page; a repeat gives the same one",
     body: z.object({ expectedMinor: z.int().optional() }),
-    output: z.object({ id, url: z.string() }),
+    output: z.object({
+      id,
+      url: z.string(),
+      /** For a page on this server, which the app may know by another address. */
+      path: z.string().optional(),
+    }),
   },
   question: {
     ...onRequest,

@@ -13,7 +13,7 @@ export interface PaymentDetails {
 
 export interface PaymentPage {
   providerId: string;
-  /** It must expire if left alone, since the amount is frozen until then. */
+  /** An address, or a path on this server. It must expire if left alone, since the amount is frozen until then. */
   url: string;
 }
 

@@ -27,4 +27,5 @@ export const payments = /* sql */ `
   create unique index payments_one_per_request on payments (request_id)
     where status not in ('failed', 'expired');
   create index payments_deadline on payments (check_at) where check_at is not null;
+  create index support_actions_subject on support_actions (subject_id);
 `;
