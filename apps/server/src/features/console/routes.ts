@@ -11,11 +11,15 @@ import { readStoredFile } from '#platform/files';
 import type { Feature } from '#platform/registry';
 import { transact, type Work } from '#platform/work';
 
+import { disputes } from './disputes';
 import { readQueue } from './queue';
 import { checkInQueue, offerByHand, readStuckRequest } from './stuck-requests';
 import { findDocument, searchTechnicians, technicianFile } from './technician-files';
 
-export const supportConsole: Feature = ({ context, route }) => {
+export const supportConsole: Feature = async (registry) => {
+  const { context, route } = registry;
+  await disputes(registry);
+
   const act = <Result>(
     record: Parameters<typeof recordSupportAction>[1],
     action: (work: Work) => Promise<Result>,
