@@ -8,9 +8,10 @@ import fastify, { type FastifyInstance } from 'fastify';
 
 import type { Context } from '../context';
 import { Refusal } from '../errors';
+import { limitEachAccount } from './account-limits';
 import { sendRefusal, toRefusal } from './refusals';
 
-const MAX_BODY_BYTES = 256 * 1024;
+export const MAX_BODY_BYTES = 256 * 1024;
 // Long enough for a photo on one bar of signal.
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
@@ -29,7 +30,7 @@ function acceptBodies(http: FastifyInstance) {
   );
 }
 
-export async function createHttp({ settings, log }: Context) {
+export async function createHttp({ settings, log, clock }: Context) {
   const http = fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
@@ -37,6 +38,7 @@ export async function createHttp({ settings, log }: Context) {
     frameworkErrors: (error, _request, reply) => void sendRefusal(reply, toRefusal(error, log)),
   });
   acceptBodies(http);
+  limitEachAccount(http, clock);
   await http.register(helmet, {
     contentSecurityPolicy: false,
     strictTransportSecurity: settings.publicUrl?.startsWith('https:') ?? false,

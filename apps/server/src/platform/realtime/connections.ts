@@ -4,12 +4,17 @@ import type { WebSocket } from 'ws';
 import type { Caller } from '../context';
 import { type Bus, SUPPORT } from './bus';
 
+export const MAX_SOCKETS_PER_ACCOUNT = 50;
 const MAX_UNREAD_BYTES = 1024 * 1024;
 const SERVICE_RESTART_CLOSE_CODE = 1012;
 
-export function sendFrame(socket: WebSocket, frame: ServerFrame) {
+export function dropIfNotReading(socket: WebSocket) {
   if (socket.bufferedAmount > MAX_UNREAD_BYTES) socket.terminate();
-  else socket.send(JSON.stringify(frame));
+}
+
+export function sendFrame(socket: WebSocket, frame: ServerFrame) {
+  socket.send(JSON.stringify(frame));
+  dropIfNotReading(socket);
 }
 
 /** Routes the bus's events to this process's signed-in sockets. */
@@ -39,6 +44,9 @@ export function trackConnections(bus: Bus) {
     for (const address of addresses) {
       byAddress.set(address, (byAddress.get(address) ?? new Set<WebSocket>()).add(socket));
     }
+    // The oldest goes: on a bad signal it is the one most likely to be dead.
+    const open = [...(byAddress.get(caller.id) ?? [])];
+    for (const oldest of open.slice(0, -MAX_SOCKETS_PER_ACCOUNT)) oldest.terminate();
     socket.once('close', () => {
       for (const address of addresses) {
         const sockets = byAddress.get(address);

@@ -3,16 +3,17 @@ import type { Route } from '@repair/contract/route';
 import { type ClientFrame, clientFrame, SIGNED_OUT_CLOSE_CODE } from '@repair/contract/socket';
 import type { RawData, WebSocket } from 'ws';
 
+import { createCallLimit, WRITES_PER_MINUTE } from '../call-limit';
 import type { Authenticate, Caller, Context } from '../context';
 import { checkInput, Refusal } from '../errors';
 import { admit } from '../http/access';
 import { toRefusal } from '../http/refusals';
-import { sendFrame, trackConnections } from './connections';
+import { dropIfNotReading, sendFrame, trackConnections } from './connections';
 
-const SIGN_IN_WITHIN_MS = 10_000;
-const PING_EVERY_MS = 30_000;
-const MAX_WAITING_FRAMES = 1000;
-const POLICY_CLOSE_CODE = 1008;
+export const SIGN_IN_WITHIN_MS = 10_000;
+export const PING_EVERY_MS = 30_000;
+/** With more than this waiting, the socket is not read, and the network holds the sender back. */
+const MAX_WAITING_FRAMES = 16;
 
 type FrameOf<Type extends ClientFrame['type']> = Extract<ClientFrame, { type: Type }>;
 type FrameHandler<Frame> = (caller: Caller, frame: Frame) => Promise<unknown>;
@@ -37,19 +38,25 @@ function dropWhenSilent(socket: WebSocket) {
     answered = false;
   }, PING_EVERY_MS);
   socket.on('pong', () => (answered = true));
+  // Each ping is answered with a pong, and those pile up too.
+  socket.on('ping', () => dropIfNotReading(socket));
   socket.once('close', () => clearInterval(timer));
 }
 
 export function createSockets(context: Context, authenticate: Authenticate) {
   const addConnection = trackConnections(context.bus);
-  const handlers = new Map<string, { access: Route['access']; handle: FrameHandler<never> }>();
+  const handlers = new Map<string, FrameHandler<never>>();
 
   function onFrame<Type extends ClientFrame['type']>(
     type: Type,
     access: Route['access'],
     handle: FrameHandler<FrameOf<Type>>,
   ) {
-    handlers.set(type, { access, handle });
+    const count = createCallLimit(context.clock, WRITES_PER_MINUTE);
+    handlers.set(type, (caller, frame) => {
+      count(admit(access, caller).id);
+      return handle(caller, frame);
+    });
   }
 
   function accept(socket: WebSocket) {
@@ -75,7 +82,7 @@ export function createSockets(context: Context, authenticate: Authenticate) {
       if (frame.type === 'ping') return sendFrame(socket, { type: 'pong' });
       const handler = handlers.get(frame.type);
       if (!handler) throw new Refusal(commonErrors.malformed_request);
-      await handler.handle(admit(handler.access, caller), frame as never);
+      await handler(caller, frame as never);
     }
 
     async function receive(data: RawData) {
@@ -87,14 +94,17 @@ export function createSockets(context: Context, authenticate: Authenticate) {
         const id = frame && 'id' in frame ? frame.id : undefined;
         sendFrame(socket, { type: 'error', code: kind.code, message, id });
         if (kind === commonErrors.signed_out) socket.close(SIGNED_OUT_CLOSE_CODE);
+        // It could not be signed in just now; closing tells the client to try again.
+        else if (frame?.type === 'auth' && token === undefined) socket.close();
       }
-      waiting--;
+      if (--waiting === 0) socket.resume();
     }
 
     // One at a time, so that a socket's messages keep their order.
     socket.on('message', (data) => {
-      if (++waiting > MAX_WAITING_FRAMES) socket.close(POLICY_CLOSE_CODE);
-      else queue = queue.then(() => receive(data));
+      if (socket.readyState !== socket.OPEN) return;
+      if (++waiting > MAX_WAITING_FRAMES) socket.pause();
+      queue = queue.then(() => receive(data));
     });
     socket.once('close', () => clearTimeout(signInTimer));
     dropWhenSilent(socket);
