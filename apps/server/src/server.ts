@@ -80,7 +80,7 @@ export async function startServer(options: ServerOptions) {
   const { db } = storage;
   await claimDataFor(db, settings.demo ? 'demo' : 'serve');
   const bus = settings.databaseUrl
-    ? await openPostgresBus(settings.databaseUrl, db, log)
+    ? await openPostgresBus(settings.databaseUrl, log)
     : createLocalBus();
   let url = '';
   const context: Context = {

@@ -8,14 +8,19 @@ export const FORM_END = `--${BOUNDARY}--\r\n`;
 
 export const formPart = (disposition, content) =>
   Buffer.concat(
-    [`--${BOUNDARY}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`, content, '\r\n'].map(
-      (piece) => Buffer.from(piece),
-    ),
+    [
+      `--${BOUNDARY}\r\nContent-Disposition: form-data; ${disposition}\r\n\r\n`,
+      content,
+      '\r\n',
+    ].map((piece) => Buffer.from(piece)),
   );
 
 /** Sends the first half of an upload, and leaves the caller to `finish` it or `cut` the line. */
 export async function beginUpload({ url, token }, path, content) {
-  const form = Buffer.concat([formPart('name="file"; filename="a"', content), Buffer.from(FORM_END)]);
+  const form = Buffer.concat([
+    formPart('name="file"; filename="a"', content),
+    Buffer.from(FORM_END),
+  ]);
   const request = http.request(url + path, {
     method: 'POST',
     agent: false,

@@ -10,7 +10,11 @@ export const READS_PER_MINUTE = 60_000;
  * Counts each subject's calls in this process's memory, so it costs no statement. It stops a
  * runaway client; what must hold across processes is a `Budget`.
  */
-export function createCallLimit(clock: Clock, perMinute: number, error = commonErrors.rate_limited) {
+export function createCallLimit(
+  clock: Clock,
+  perMinute: number,
+  error = commonErrors.rate_limited,
+) {
   const calls = new Map<string, number>();
   let countedMinute = 0;
 

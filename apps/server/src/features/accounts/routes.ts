@@ -1,5 +1,6 @@
 import { accountRoutes } from '@repair/contract/accounts';
 
+import { clientAddressOf } from '#platform/http/client-address';
 import type { Feature } from '#platform/registry';
 import { transact } from '#platform/work';
 
@@ -16,13 +17,13 @@ export const accounts: Feature = async ({ context, route }) => {
 
   route(accountRoutes.startSignIn, async ({ body, request }) => {
     const phone = textablePhone(context, body.phone);
-    await sendCode(context, { phone, clientAddress: request.ip });
+    await sendCode(context, { phone, clientAddress: clientAddressOf(request) });
     return { phone };
   });
 
   route(accountRoutes.verifySignIn, async ({ body, request }) => {
     const phone = textablePhone(context, body.phone);
-    await redeemCode(context, { phone, clientAddress: request.ip }, body.code);
+    await redeemCode(context, { phone, clientAddress: clientAddressOf(request) }, body.code);
     return openSession(context, await findOrCreateUser(context, phone));
   });
 

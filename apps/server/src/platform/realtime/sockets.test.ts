@@ -57,7 +57,8 @@ test('a socket that does not read is dropped before its frames pile up', async (
   stuck.socket.pause();
   const frame = { type: 'refresh', topic: 'x'.repeat(64 * 1024) };
   const sent = 1000;
-  for (let count = 0; count < sent; count++) world.context.bus.publish('frame', { to: ada.id, frame });
+  for (let count = 0; count < sent; count++)
+    world.context.bus.publish('frame', { to: ada.id, frame });
   stuck.socket.resume();
   expect(await stuck.closed).toBe(CUT_OFF);
   expect(stuck.frames.length).toBeLessThan(sent / 2);
