@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeForm } from '@/components/accounts/code-form';
 import { DemoSignIn } from '@/components/accounts/demo-sign-in';
 import { PhoneForm } from '@/components/accounts/phone-form';
+import { ProviderButton } from '@/components/accounts/provider-button';
 import { Welcome } from '@/components/accounts/welcome';
 import { Banner } from '@/components/common/banner';
 import {
@@ -13,7 +14,9 @@ import {
 } from '@/components/common/emergency-dial-button';
 import { Screen } from '@/components/common/screen';
 import { Onward } from '@/components/shell/detours';
+import { Text } from '@/components/ui/text';
 import { CheckboxRow } from '@/components/ui/toggle-rows';
+import { useProviderSignIn } from '@/hooks/use-provider-sign-in';
 import { asksToKeepSignIn } from '@/lib/storage/backends';
 import { signIn } from '@/services/session';
 import { useSession, useUser } from '@/stores/session';
@@ -25,6 +28,7 @@ export default function SignInScreen() {
   const [phone, setPhone] = useState('');
   const [codeSent, setCodeSent] = useState(false);
   const [keep, setKeep] = useState(false);
+  const provider = useProviderSignIn(setKeep);
 
   if (user) return <Onward user={user} />;
 
@@ -39,7 +43,36 @@ export default function SignInScreen() {
         onBack={() => setCodeSent(false)}
         actions={<EmergencyDialButton compact />}
       >
-        <CodeForm phone={phone} onVerified={enter} />
+        <CodeForm phone={phone} ticket={provider.ticket} onVerified={enter} />
+      </Screen>
+    );
+  }
+
+  const phoneForm = (
+    <PhoneForm
+      initialPhone={phone}
+      onCodeSent={(typed) => {
+        setPhone(typed);
+        setCodeSent(true);
+      }}
+    >
+      {asksToKeepSignIn ? (
+        <CheckboxRow label={t('sign_in.keep')} value={keep} onChange={setKeep} className="py-0" />
+      ) : null}
+    </PhoneForm>
+  );
+
+  if (provider.ticket) {
+    return (
+      <Screen
+        key="link"
+        title={t('provider.link_title')}
+        width="narrow"
+        onBack={provider.dropTicket}
+        actions={<EmergencyDialButton compact />}
+      >
+        <Text>{t('provider.link_message', { name: provider.name })}</Text>
+        {phoneForm}
       </Screen>
     );
   }
@@ -48,17 +81,8 @@ export default function SignInScreen() {
     <Screen title={t('sign_in.title')} headerHidden width="narrow" className="justify-center">
       <Welcome />
       {expired ? <Banner title={t('sign_in.expired')} /> : null}
-      <PhoneForm
-        initialPhone={phone}
-        onCodeSent={(typed) => {
-          setPhone(typed);
-          setCodeSent(true);
-        }}
-      >
-        {asksToKeepSignIn ? (
-          <CheckboxRow label={t('sign_in.keep')} value={keep} onChange={setKeep} className="py-0" />
-        ) : null}
-      </PhoneForm>
+      {phoneForm}
+      <ProviderButton provider={provider} keep={keep} />
       <DemoSignIn onSignedIn={enter} />
       <EmergencyDialButton />
       <EmergencyDisclaimer />

@@ -21,16 +21,18 @@ const codeOnly = accountRoutes.verifySignIn.body.pick({ code: true });
 
 interface CodeFormProps {
   phone: string;
+  /** A provider sign-in, which the code links to this number's account. */
+  ticket?: string;
   onVerified: (session: Session) => void;
 }
 
-export function CodeForm({ phone, onVerified }: CodeFormProps) {
+export function CodeForm({ phone, ticket, onVerified }: CodeFormProps) {
   const { t } = useTranslation('accounts');
   const verify = useVerifySignIn();
   const resend = useStartSignIn();
   const form = useZodForm(codeOnly, { code: '' });
   const submit = form.submit(async ({ code }) =>
-    onVerified(await verify.mutateAsync({ phone, code })),
+    onVerified(await verify.mutateAsync({ phone, code, ticket })),
   );
 
   const onResent = () => {
