@@ -1,4 +1,5 @@
 import { accountRoutes, type UserChanges } from '@repair/contract/accounts';
+import { providerSignInRoutes } from '@repair/contract/provider-sign-in';
 import { queryOptions, useMutation } from '@tanstack/react-query';
 
 import { call } from '@/api/client';
@@ -19,8 +20,10 @@ export const useStartSignIn = () =>
 /** Gives a session, to be passed to `signIn`. */
 export const useVerifySignIn = () =>
   useMutation({
-    mutationFn: (body: { phone: string; code: string }) =>
-      call(accountRoutes.verifySignIn, { body }),
+    mutationFn: ({ ticket, ...body }: { phone: string; code: string; ticket?: string }) =>
+      ticket
+        ? call(providerSignInRoutes.link, { body: { ...body, ticket } })
+        : call(accountRoutes.verifySignIn, { body }),
   });
 
 export const useUpdateMe = () =>

@@ -1,6 +1,8 @@
 import type { Session } from '@repair/contract/accounts';
+import { deletionRoutes } from '@repair/contract/deletion';
 
-import { onTokenRejected } from '@/api/client';
+import { ApiError } from '@/api/api-error';
+import { call, onTokenRejected, reportTokenRejected } from '@/api/client';
 import { queryClient } from '@/api/query-client';
 import { eraseSavedQueries, loadSavedQueries } from '@/api/saved-queries';
 import { type Stop, stopAll } from '@/lib/listeners';
@@ -19,6 +21,7 @@ interface SavedSession extends Session {
 }
 
 let current: { token: string; keep: boolean; stopSaving: Stop } | null = null;
+let isDeleting = false;
 
 function open({ token, user, keep }: SavedSession) {
   accountStorage.open(user.id, keep);
@@ -76,9 +79,21 @@ export function signOut() {
   endOnServer({ token, keep });
 }
 
+/** The server closes the socket before it answers, and that must not pass for a lapsed sign-in. */
+export async function deleteAccount() {
+  isDeleting = true;
+  try {
+    await call(deletionRoutes.deleteMe).finally(() => (isDeleting = false));
+  } catch (error) {
+    if (error instanceof ApiError && error.status === 401) reportTokenRejected();
+    throw error;
+  }
+  signOut();
+}
+
 // Drafts and unsent work stay for the same account's return; the server's data does not.
 onTokenRejected(() => {
-  if (!current) return;
+  if (!current || isDeleting) return;
   const { token, keep } = current;
   close({ status: 'signed_out', expired: true }, eraseSavedQueries);
   forgetSavedSession(token, keep);

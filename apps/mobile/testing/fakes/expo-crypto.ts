@@ -1,3 +1,8 @@
-import { randomFillSync } from 'node:crypto';
+import { createHash, randomFillSync } from 'node:crypto';
 
 export const getRandomValues = (array) => randomFillSync(array);
+
+export const CryptoDigestAlgorithm = { SHA256: 'sha256' };
+export const CryptoEncoding = { BASE64: 'base64' };
+export const digestStringAsync = async (algorithm, text, { encoding }) =>
+  createHash(algorithm).update(text).digest(encoding);

@@ -1,23 +1,23 @@
 import type { User } from '@repair/contract/accounts';
 import { ERASED_WITHIN_DAYS as days } from '@repair/contract/deletion';
+import { useMutation } from '@tanstack/react-query';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteMe } from '@/api/deletion';
 import { RowGroup, Section } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { showToast } from '@/lib/toast';
-import { signOut } from '@/services/session';
+import { deleteAccount } from '@/services/session';
 
 export function DeletionSection({ user: { role } }: { user: User }) {
   const { t } = useTranslation('deletion');
   const [asking, setAsking] = useState(false);
-  const deletion = useDeleteMe(() => {
-    signOut();
-    showToast({ title: t('done.title'), message: t('done.message', { days }) });
+  const deletion = useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => showToast({ title: t('done.title'), message: t('done.message', { days }) }),
   });
 
   return (

@@ -22,7 +22,11 @@ async function eraseNotices({ db }: Work, { id, phone }: UserRow) {
   await db
     .deleteFrom('outbox')
     .where((is) =>
-      is.or([is('user_id', '=', id), is('about_user_id', '=', id), is('recipient', '=', phone ?? id)]),
+      is.or([
+        is('user_id', '=', id),
+        is('about_user_id', '=', id),
+        is('recipient', '=', phone ?? id),
+      ]),
     )
     .execute();
   if (phone) await db.deleteFrom('sign_in_codes').where('phone', '=', phone).execute();

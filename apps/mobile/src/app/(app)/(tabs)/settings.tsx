@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/screen';
 import { AccountSection } from '@/components/settings/account-section';
+import { DeletionSection } from '@/components/settings/deletion-section';
 import { NotificationSection } from '@/components/settings/notification-section';
 import { SignOutSection } from '@/components/settings/sign-out-section';
 import { ThemeSection } from '@/components/settings/theme-section';
@@ -17,6 +18,7 @@ export default function SettingsScreen() {
       <NotificationSection user={user} />
       <ThemeSection />
       <SignOutSection />
+      <DeletionSection user={user} />
     </Screen>
   );
 }
