@@ -1,4 +1,10 @@
-const MAX_BATCH = 500;
+import type { Context } from './context';
+
+interface BatchOptions {
+  maxSize?: number;
+  /** With more than one, the database works on a batch while the next is gathered. Order is lost. */
+  atOnce?: number;
+}
 
 interface Waiting<Item, Result> {
   item: Item;
@@ -10,13 +16,18 @@ interface Waiting<Item, Result> {
  * Calls made while one batch runs share the next, so a lone call waits for nothing and a crowd
  * costs one statement. `run` answers in the order of its items.
  */
-export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<Result[]>) {
+export function createBatcher<Item, Result>(
+  run: (items: Item[]) => Promise<Result[]>,
+  { maxSize = 500, atOnce = 1 }: BatchOptions = {},
+) {
   const waiting: Waiting<Item, Result>[] = [];
-  let running = false;
+  let running = 0;
+  let starting = false;
 
   async function drain() {
+    starting = false;
     while (waiting.length > 0) {
-      const batch = waiting.splice(0, MAX_BATCH);
+      const batch = waiting.splice(0, maxSize);
       try {
         const results = await run(batch.map(({ item }) => item));
         batch.forEach(({ resolve }, index) => resolve(results[index]));
@@ -24,13 +35,35 @@ export function createBatcher<Item, Result>(run: (items: Item[]) => Promise<Resu
         for (const { reject } of batch) reject(error);
       }
     }
-    running = false;
+    running--;
   }
 
   return (item: Item) =>
     new Promise<Result | undefined>((resolve, reject) => {
       waiting.push({ item, resolve, reject });
-      if (!running) setImmediate(() => void drain());
-      running = true;
+      if (starting || running === atOnce) return;
+      starting = true;
+      running++;
+      setImmediate(() => void drain());
     });
+}
+
+/** The same for a use case: calls with one context share its batches. */
+export function batched<Item, Result>(
+  run: (context: Context, items: Item[]) => Promise<Result[]>,
+  options?: BatchOptions,
+) {
+  const batchers = new WeakMap<Context, ReturnType<typeof createBatcher<Item, Result>>>();
+  return (context: Context, item: Item) => {
+    const add =
+      batchers.get(context) ?? createBatcher((items: Item[]) => run(context, items), options);
+    batchers.set(context, add);
+    return add(item);
+  };
+}
+
+/** The rows of a batched read, in the order of the keys that were asked for. */
+export function inOrderOf<Row, Key extends keyof Row>(keys: Row[Key][], rows: Row[], key: Key) {
+  const byKey = new Map(rows.map((row) => [row[key], row]));
+  return keys.map((value) => byKey.get(value));
 }

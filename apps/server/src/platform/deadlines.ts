@@ -1,5 +1,5 @@
 import type { Context } from './context';
-import { transact, type Work } from './work';
+import { transact, transactTogether, type Work } from './work';
 
 export const SWEEP_BATCH = 200;
 const SWEEP_CONCURRENCY = 4;
@@ -73,4 +73,19 @@ export async function handleDueRows<Row>(context: Context, { find, handle }: Due
     await Promise.all(Array.from({ length: SWEEP_CONCURRENCY }, worker));
     more = handledAny && rows.length === SWEEP_BATCH;
   }
+}
+
+/** For deadlines that come in crowds. Says whether `handle` acted on any of the rows. */
+export async function handleTogether<Row>(
+  context: Context,
+  rows: Row[],
+  handle: (work: Work, rows: Row[]) => Promise<boolean>,
+) {
+  if (rows.length === 0) return false;
+  const outcomes = await transactTogether(context, rows, async (work, some) => [
+    await handle(work, some),
+  ]);
+  for (const outcome of outcomes)
+    if ('error' in outcome) context.log.error({ err: outcome.error }, 'deadline failed');
+  return outcomes.some((outcome) => 'result' in outcome && outcome.result);
 }

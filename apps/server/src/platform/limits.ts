@@ -20,25 +20,24 @@ const keyOf = (context: Context, budget: Budget, subject: string) =>
   `${budget.name}:${keyedHash(context, subject)}`;
 
 /** Counts a use, or refuses with a 429. In a transaction that rolls back, nothing is counted. */
-export async function spend(context: Context, budget: Budget, subject: string, uses = 1) {
+export const spend = (context: Context, budget: Budget, subject: string, uses = 1) =>
+  spendEach(context, budget, [subject], uses);
+
+/** The same for many, refusing if any one is past the limit. */
+export async function spendEach(context: Context, budget: Budget, subjects: string[], uses = 1) {
   const now = context.clock.now();
+  const keys = subjects.map((subject) => keyOf(context, budget, subject));
   const lapsed = sql`rate_limits.resets_at <= ${now}`;
-  const window = await context.db
-    .insertInto('rate_limits')
-    .values({
-      key: keyOf(context, budget, subject),
-      used: uses,
-      resets_at: addSeconds(now, budget.windowSeconds),
-    })
-    .onConflict((conflict) =>
-      conflict.column('key').doUpdateSet({
-        used: sql`excluded.used + case when ${lapsed} then 0 else rate_limits.used end`,
-        resets_at: sql`case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end`,
-      }),
-    )
-    .returning(['used', 'resets_at'])
-    .executeTakeFirstOrThrow();
-  if (window.used <= budget.limit) return;
+  const { rows } = await sql<{ used: number; resets_at: Date }>`
+    insert into rate_limits (key, used, resets_at)
+    select key, count(*) * ${uses}, ${addSeconds(now, budget.windowSeconds)}
+    from unnest(${keys}::text[]) as key group by key order by key
+    on conflict (key) do update set
+      used = excluded.used + case when ${lapsed} then 0 else rate_limits.used end,
+      resets_at = case when ${lapsed} then excluded.resets_at else rate_limits.resets_at end
+    returning used, resets_at`.execute(context.db);
+  const window = rows.find(({ used }) => used > budget.limit);
+  if (!window) return;
   const seconds = Math.ceil(secondsBetween(now, window.resets_at));
   throw new Refusal(budget.error ?? commonErrors.rate_limited, {
     retryAfterSeconds: seconds,

@@ -32,6 +32,28 @@ export async function transact<Result>(
   }
 }
 
+export type Outcome<Result> = { result: Result | undefined } | { error: unknown };
+
+/**
+ * One transaction for many items, whose results `job` gives in order. If it fails they are tried
+ * again in halves, so a refusal or fault reaches only the item that caused it.
+ */
+export async function transactTogether<Item, Result>(
+  context: Context,
+  items: Item[],
+  job: (work: Work, items: Item[]) => Promise<Result[]>,
+): Promise<Outcome<Result>[]> {
+  try {
+    const results = await transact(context, (work) => job(work, items));
+    return items.map((_, index) => ({ result: results[index] }));
+  } catch (error) {
+    if (items.length <= 1) return [{ error }];
+    const middle = items.length >> 1;
+    const halves = [items.slice(0, middle), items.slice(middle)];
+    return (await Promise.all(halves.map((half) => transactTogether(context, half, job)))).flat();
+  }
+}
+
 async function runOnce<Result>(context: Context, job: (work: Work) => Promise<Result>) {
   const notices: Notice[] = [];
   const effects: (() => void)[] = [];

@@ -46,6 +46,7 @@ export function createAuthenticator({ db, clock }: Context): Authenticate {
       .select(['users.id', 'role', 'sessions.id as sessionId', 'token_hash', 'last_used_at'])
       .where('token_hash', '=', sql<string>`any(${hashes})`)
       .where('last_used_at', '>', addSeconds(now, -SESSION_IDLE_SECONDS))
+      .where('deletion_requested_at', 'is', null)
       .execute();
     const yesterday = addSeconds(now, -DAY);
     const toRenew = rows.filter((row) => row.last_used_at < yesterday).map((row) => row.sessionId);

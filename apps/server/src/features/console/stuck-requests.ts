@@ -2,14 +2,14 @@ import { type NearbyTechnician, supportErrors, supportMayOverlook } from '@repai
 import { MAX_RADIUS_KM } from '@repair/contract/technicians';
 import { sql } from 'kysely';
 
-import { type Need, skipConditions } from '#features/dispatch/matching';
+import { type Need, needsTable, skipConditions } from '#features/dispatch/matching';
 import { markWaiting } from '#features/dispatch/offer-next';
-import { makeOffer } from '#features/dispatch/offers';
+import { makeOffers } from '#features/dispatch/offers';
 import { releaseTechnician } from '#features/dispatch/release';
 import { requestsInFull } from '#features/dispatch/request-query';
 import type { RequestRow } from '#features/dispatch/tables';
 import { requestView } from '#features/dispatch/views';
-import { ringsAround, techniciansInRing } from '#features/technicians/grid';
+import { RINGS, TECHNICIANS_IN_RING } from '#features/technicians/grid';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
 import type { Work } from '#platform/work';
@@ -20,17 +20,18 @@ const REACH_METRES = 2 * MAX_RADIUS_KM * 1000;
 
 /** Those of the right trade first, then the closest. */
 async function findNearby({ db, clock }: Context, need: Need, onlyId?: string) {
-  const { own, ofOffers } = skipConditions(need, clock.now());
-  const reasons = Object.entries({ ...own, ...ofOffers }).map(
+  const { ofTechnician, ofNeed, ofOffers } = skipConditions(clock.now());
+  const reasons = Object.entries({ ...ofTechnician, ...ofNeed, ...ofOffers }).map(
     ([reason, holds]) => sql`case when ${holds} then ${sql.lit(reason)} end`,
   );
   const { rows } = await sql<NearbyTechnician>`
     select user_id as id, display_name as name, business_name as "businessName", metres as "distanceM",
       array_remove(array[${sql.join(reasons)}], null) as "skipReasons"
-    from (
-      select near.*, ${own.wrong_category} as other_trade
-      from ${ringsAround(need, [REACH_METRES])} cross join lateral ${techniciansInRing(need)} as near
-      where near.metres <= ring.metres ${onlyId ? sql`and user_id = ${onlyId}` : sql``}
+    from ${needsTable([need], [REACH_METRES])}
+    cross join lateral (
+      select near.*, ${ofNeed.wrong_category} as other_trade
+      from ${RINGS}, lateral ${TECHNICIANS_IN_RING} as near
+      ${onlyId ? sql`where user_id = ${onlyId}` : sql``}
       order by other_trade, near.metres limit ${MAX_LISTED}
     ) as near
     join users on users.id = user_id
@@ -77,7 +78,8 @@ export async function offerByHand(
   if (obstacle) throw cannotOffer(obstacle);
 
   await releaseTechnician(work, request, 'job_reassigned');
-  if (!(await makeOffer(work, request, { technicianId, metres: chosen.distanceM }, agentId)))
-    throw cannotOffer('busy');
-  await markWaiting(work, request, 'dispatched', { actorId: agentId });
+  const pairing = { request, technicianId, metres: chosen.distanceM };
+  const [made] = await makeOffers(work, [pairing], agentId);
+  if (!made) throw cannotOffer('busy');
+  await markWaiting(work, [{ request, status: 'dispatched', actorId: agentId }]);
 }

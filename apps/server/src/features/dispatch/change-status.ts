@@ -12,9 +12,11 @@ export interface Cause {
   reason?: string;
 }
 
-interface Move extends Cause {
-  /** Statuses passed through in the same instant. Each is an event; they share one notice. */
-  via?: RequestStatus[];
+export interface Move extends Cause {
+  /** Must be locked. */
+  request: RequestRow;
+  /** The statuses taken, in one instant. Each is an event; they share one notice. */
+  path: RequestStatus[];
   changes?: RequestChanges;
 }
 
@@ -27,14 +29,7 @@ export const notifyRequester = (work: Work, request: RequestRow, notice: string)
     link: `/requests/${request.id}`,
   });
 
-/** The one way in which a status changes. `request` must be locked. */
-export async function changeStatus(
-  work: Work,
-  request: RequestRow,
-  status: RequestStatus,
-  move: Move = {},
-) {
-  const path = [...(move.via ?? []), status];
+function checkPath({ request, path }: Move) {
   path.forEach((to, index) => {
     const from = path[index - 1] ?? request.status;
     if (canMove(from, to)) return;
@@ -42,28 +37,63 @@ export async function changeStatus(
       from === 'cancelled' ? requestErrors.request_cancelled : requestErrors.illegal_move,
     );
   });
+}
 
-  const changed = await work.db
-    .with('events', (db) =>
-      db
-        .insertInto('request_events')
-        .columns(['request_id', 'status', 'at', 'actor_id', 'reason'])
-        .expression(
-          sql`select ${request.id}, unnest(${path}::text[]), ${work.now}, ${move.actorId ?? null}, ${move.reason ?? null}`,
-        ),
+const changesOf = ({ request, path, changes }: Move) => ({
+  ...changes,
+  status: path.at(-1) ?? request.status,
+});
+
+const rowAfter = (move: Move): RequestRow => ({ ...move.request, ...changesOf(move) });
+
+async function store({ db, now }: Work, moves: Move[]) {
+  const changes = Object.fromEntries(moves.map((move) => [move.request.id, changesOf(move)]));
+  const names = [...new Set(Object.values(changes).flatMap(Object.keys))].sort();
+  const columns = sql.join(names.map(sql.ref));
+  const events = moves.flatMap(({ request, path, actorId, reason }) =>
+    path.map((status) => ({ request_id: request.id, status, actor_id: actorId, reason })),
+  );
+  await sql`
+    with events as (
+      insert into request_events (request_id, status, at, actor_id, reason)
+      select request_id, status, ${now}, actor_id, reason
+      from json_populate_recordset(null::request_events, ${JSON.stringify(events)})
     )
-    .updateTable('requests')
-    .set({ ...move.changes, status })
-    .where('id', '=', request.id)
-    .returningAll()
-    .executeTakeFirstOrThrow();
+    update requests set (${columns}) = (
+      select ${columns}
+      from jsonb_populate_record(requests, ${JSON.stringify(changes)}::jsonb -> requests.id::text)
+    )
+    where id = any(${Object.keys(changes)})`.execute(db);
+}
 
-  const lostTechnician = isJob(request.status) && !changed.technician_id;
-  notifyRequester(work, changed, lostTechnician ? `again_${status}` : status);
-  for (const member of [changed.requester_id, changed.technician_id]) {
+function announce(work: Work, move: Move) {
+  const request = rowAfter(move);
+  if (move.path.length === 0)
+    return work.publish(request.requester_id, { type: 'refresh', topic: 'requests' });
+  const lostTechnician = isJob(move.request.status) && !request.technician_id;
+  notifyRequester(work, request, lostTechnician ? `again_${request.status}` : request.status);
+  for (const member of [request.requester_id, request.technician_id]) {
     if (member)
-      for (const step of path)
-        work.publish(member, { type: 'job.status', requestId: request.id, status: step });
+      for (const status of move.path)
+        work.publish(member, { type: 'job.status', requestId: request.id, status });
   }
-  return changed;
+}
+
+/** The one way in which a status changes. */
+export async function changeStatuses(work: Work, moves: Move[]) {
+  if (moves.length === 0) return;
+  moves.forEach(checkPath);
+  await store(work, moves);
+  for (const move of moves) announce(work, move);
+}
+
+export async function changeStatus(
+  work: Work,
+  request: RequestRow,
+  status: RequestStatus,
+  details: Omit<Move, 'request' | 'path'> = {},
+) {
+  const move = { ...details, request, path: [status] };
+  await changeStatuses(work, [move]);
+  return rowAfter(move);
 }

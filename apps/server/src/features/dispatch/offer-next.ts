@@ -5,36 +5,33 @@ import { openSupportItem, refreshSupport } from '#features/support-items/items';
 import { addSeconds, HOUR, MINUTE } from '#platform/clock';
 import type { Work } from '#platform/work';
 
-import { type Cause, changeStatus } from './change-status';
-import { findCandidate } from './matching';
-import { makeOffer } from './offers';
-import { updateRequest } from './rows';
+import { type Cause, changeStatuses, type Move } from './change-status';
+import { offerToClosest } from './offer-to-closest';
 import type { RequestChanges, RequestRow } from './tables';
 
 const ADVISE_AFTER_SECONDS = 10 * MINUTE;
 const SEARCH_SECONDS = 2 * HOUR;
 
-/** Offers a request that has no offer or technician to the closest candidate, or hands it to support. */
-export async function offerNext(work: Work, request: RequestRow, cause: Cause = {}) {
-  if (await offerToClosest(work, request)) {
-    return markWaiting(work, request, 'dispatched', {
-      ...cause,
-      changes: { offers_made: request.offers_made + 1 },
-    });
-  }
-  return markWaiting(work, request, 'unmatched', {
-    ...cause,
-    changes: await callInSupport(work, request),
-  });
-}
+const hasOffersLeft = (request: RequestRow) => request.offers_made < MAX_AUTOMATIC_OFFERS;
 
-async function offerToClosest(work: Work, request: RequestRow) {
-  if (request.offers_made >= MAX_AUTOMATIC_OFFERS) return false;
-  for (;;) {
-    const candidate = await findCandidate(work, request);
-    if (!candidate) return false;
-    if (await makeOffer(work, request, candidate)) return true;
+/** Offers a request that has no offer or technician to the closest candidate, or hands it to support. */
+export const offerNext = (work: Work, request: RequestRow, cause: Cause = {}) =>
+  offerEachNext(work, [request], cause);
+
+/** The same for many. Where two want one technician, the earlier in the list gets them. */
+export async function offerEachNext(work: Work, requests: RequestRow[], cause: Cause = {}) {
+  const offered = await offerToClosest(work, requests.filter(hasOffersLeft));
+  const moves: WaitingMove[] = [];
+  for (const request of requests) {
+    if (offered.has(request)) {
+      const changes = { offers_made: request.offers_made + 1 };
+      moves.push({ ...cause, request, status: 'dispatched', changes });
+    } else if (request.status !== 'unmatched') {
+      const changes = await callInSupport(work, request);
+      moves.push({ ...cause, request, status: 'unmatched', changes });
+    }
   }
+  await markWaiting(work, moves);
 }
 
 /** The item stays open, and its deadlines stand, until someone accepts. */
@@ -44,30 +41,34 @@ async function callInSupport(work: Work, request: RequestRow): Promise<RequestCh
   const searchUntil = opened ? addSeconds(work.now, SEARCH_SECONDS) : request.search_until;
   return {
     advise_at: opened ? addSeconds(work.now, ADVISE_AFTER_SECONDS) : request.advise_at,
-    search_until:
-      searchUntil && request.offers_made >= MAX_AUTOMATIC_OFFERS ? work.now : searchUntil,
+    search_until: searchUntil && !hasOffersLeft(request) ? work.now : searchUntil,
   };
 }
 
-/** Moves a request to a waiting status from wherever it stands, dropping any technician it had. */
-export function markWaiting(
-  work: Work,
-  request: RequestRow,
-  status: 'dispatched' | 'unmatched',
-  move: Cause & { changes?: RequestChanges },
-) {
-  const changes = {
-    ...move.changes,
-    technician_id: null,
-    accepted_at: null,
-    progress_check_at: null,
-    stall: null,
-  };
-  if (request.status === status) return updateRequest(work, request, changes);
-  if (request.status !== 'submitted') refreshSupport(work);
-  return changeStatus(work, request, status, {
-    ...move,
-    changes,
-    via: canMove(request.status, status) ? [] : ['matching'],
-  });
+type WaitingMove = Omit<Move, 'path'> & { status: 'dispatched' | 'unmatched' };
+
+const NO_TECHNICIAN = {
+  technician_id: null,
+  accepted_at: null,
+  progress_check_at: null,
+  stall: null,
+};
+
+function pathOf({ request, status }: WaitingMove): Move['path'] {
+  if (request.status === status) return [];
+  return canMove(request.status, status) ? [status] : ['matching', status];
+}
+
+/** Moves requests to a waiting status from wherever they stand, dropping any technician they had. */
+export async function markWaiting(work: Work, moves: WaitingMove[]) {
+  if (moves.some(({ request, status }) => ![status, 'submitted'].includes(request.status)))
+    refreshSupport(work);
+  await changeStatuses(
+    work,
+    moves.map((move) => ({
+      ...move,
+      path: pathOf(move),
+      changes: { ...move.changes, ...NO_TECHNICIAN },
+    })),
+  );
 }

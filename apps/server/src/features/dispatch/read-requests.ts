@@ -2,6 +2,7 @@ import { PAGE_SIZE } from '@repair/contract/fields';
 import type { Work } from '@repair/contract/offers';
 import { sql } from 'kysely';
 
+import { batched, inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
 import { found } from '#platform/errors';
 import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
@@ -14,8 +15,15 @@ import { requestView } from './views';
 const viewsOf = (context: Context, rows: FullRequest[], readerId: string) =>
   Promise.all(rows.map((row) => requestView(context, row, readerId)));
 
+const findInFull = batched(async (context, ids: string[]) => {
+  const rows = await requestsInFull(context)
+    .where('id', '=', sql<string>`any(${ids})`)
+    .execute();
+  return inOrderOf(ids, rows, 'id');
+});
+
 export async function readRequest(context: Context, id: string, readerId: string) {
-  const row = await requestsInFull(context).where('id', '=', id).executeTakeFirst();
+  const row = await findInFull(context, id);
   const isMember = row?.requester_id === readerId || row?.technician_id === readerId;
   return requestView(context, found(isMember ? row : undefined), readerId);
 }

@@ -15,9 +15,19 @@ const locking = ({ db }: Work, id: string) =>
 
 export const lockRequest = (work: Work, id: string) => locking(work, id).executeTakeFirst();
 
-/** For sweeps: a request that someone else holds is left for the next turn. */
-export const tryLockRequest = (work: Work, id: string) =>
-  locking(work, id).skipLocked().executeTakeFirst();
+/** For sweeps, oldest first. A request that someone else holds is left for the next turn. */
+export const tryLockRequests = ({ db }: Work, ids: string[]) =>
+  db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', sql<string>`any(${ids})`)
+    .orderBy('created_at')
+    .forNoKeyUpdate()
+    .skipLocked()
+    .execute();
+
+export const tryLockRequest = async (work: Work, id: string) =>
+  (await tryLockRequests(work, [id])).at(0);
 
 export async function lockRequestAs(
   work: Work,

@@ -5,16 +5,18 @@ import type { Place } from '@repair/contract/places';
 import { type NewRequest, requestErrors } from '@repair/contract/requests';
 import { sql } from 'kysely';
 
-import { findHomeId } from '#features/household/job-notes';
+import { findHomeIds } from '#features/household/job-notes';
 import { geocode } from '#features/places/geocode';
+import { batched, inOrderOf } from '#platform/batcher';
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
-import { type Budget, spend } from '#platform/limits';
+import { type Budget, spendEach } from '#platform/limits';
 import { sha256 } from '#platform/signatures';
-import { transact, type Work } from '#platform/work';
+import { transactTogether, type Work } from '#platform/work';
 
-import { offerNext } from './offer-next';
+import { offerEachNext } from './offer-next';
+import type { RequestRow } from './tables';
 
 // Enough for a manager in a storm.
 const REQUESTS: Budget = {
@@ -23,6 +25,9 @@ const REQUESTS: Budget = {
   windowSeconds: 10 * MINUTE,
   error: requestErrors.too_many_requests,
 };
+
+type Submission = NewRequest & { unitId?: string };
+type Draft = Awaited<ReturnType<typeof draftOf>>;
 
 async function locate(
   context: Context,
@@ -33,23 +38,7 @@ async function locate(
     : { lat, lng, precision };
 }
 
-async function checkRepeat(work: Work, id: string, requesterId: string, contentHash: string) {
-  const first = await work.db
-    .selectFrom('requests')
-    .select('content_hash')
-    .where('id', '=', id)
-    .where('requester_id', '=', requesterId)
-    .executeTakeFirst();
-  if (found(first).content_hash !== contentHash) throw new Refusal(commonErrors.id_reused);
-}
-
-/** Stores the request and makes its first offer in one transaction, and gives its id. */
-export async function submitRequest(
-  context: Context,
-  requesterId: string,
-  input: NewRequest & { unitId?: string },
-) {
-  const id = input.id ?? randomUUID();
+async function draftOf(context: Context, requesterId: string, input: Submission) {
   const { lat, lng, precision } = await locate(context, input);
   const content = {
     category: input.category,
@@ -59,41 +48,76 @@ export async function submitRequest(
     share_access_note: input.shareAccessNote ?? false,
     unit_id: input.unitId ?? null,
   };
-  const content_hash = sha256(JSON.stringify([content, input.lat, input.lng]));
-  const household_id = (await findHomeId(context, requesterId, { lat, lng })) ?? null;
+  return {
+    id: input.id ?? randomUUID(),
+    requester_id: requesterId,
+    content_hash: sha256(JSON.stringify([content, input.lat, input.lng])),
+    lat,
+    lng,
+    precision,
+    ...content,
+  };
+}
 
-  await transact(context, async (work) => {
-    const request = await work.db
-      .with('request', (db) =>
-        db
-          .insertInto('requests')
-          .values({
-            id,
-            requester_id: requesterId,
-            ...content,
-            content_hash,
-            household_id,
-            lat,
-            lng,
-            precision,
-            status: 'submitted',
-            created_at: work.now,
-          })
-          .onConflict((conflict) => conflict.column('id').doNothing())
-          .returningAll(),
-      )
-      .with('event', (db) =>
-        db
-          .insertInto('request_events')
-          .columns(['request_id', 'status', 'at'])
-          .expression(sql`select id, status, created_at from request`),
-      )
-      .selectFrom('request')
-      .selectAll()
-      .executeTakeFirst();
-    if (!request) return checkRepeat(work, id, requesterId, content_hash);
-    await spend(work, REQUESTS, requesterId);
-    await offerNext(work, request);
-  });
-  return id;
+/** Gives the rows that are new. */
+async function insertRequests(work: Work, drafts: Draft[]) {
+  const homeIds = await findHomeIds(
+    work,
+    drafts.map((point) => ({ ownerId: point.requester_id, point })),
+  );
+  // A manager who lives in the building is at the same point as every unit in it.
+  const values = drafts.map((draft, index) => ({
+    ...draft,
+    household_id: draft.unit_id ? null : homeIds[index],
+  }));
+  const columns = sql.raw(`id, requester_id, content_hash, lat, lng, precision, category,
+    description, address, access_details, share_access_note, unit_id, household_id`);
+  const { rows } = await sql<RequestRow>`
+    with request as (
+      insert into requests (${columns}, status, created_at)
+      select ${columns}, 'submitted', ${work.now}
+      from json_populate_recordset(null::requests, ${JSON.stringify(values)})
+      on conflict (id) do nothing
+      returning *
+    ), event as (
+      insert into request_events (request_id, status, at) select id, status, created_at from request
+    )
+    select * from request`.execute(work.db);
+  return rows;
+}
+
+/** Gives what stands under each draft's id: the draft itself, or an earlier request. */
+async function storeAndOffer(work: Work, drafts: Draft[]) {
+  const ids = drafts.map(({ id }) => id);
+  const fresh = await insertRequests(work, drafts);
+  await spendEach(
+    work,
+    REQUESTS,
+    fresh.map((request) => request.requester_id),
+  );
+  await offerEachNext(work, fresh);
+  const stored =
+    fresh.length === drafts.length
+      ? fresh
+      : await work.db
+          .selectFrom('requests')
+          .selectAll()
+          .where('id', '=', sql<string>`any(${ids})`)
+          .execute();
+  return inOrderOf(ids, stored, 'id');
+}
+
+const store = batched(
+  (context, drafts: Draft[]) => transactTogether(context, drafts, storeAndOffer),
+  { maxSize: 100, atOnce: 2 },
+);
+
+/** Stores the request and makes its first offer in one transaction, and gives its id. */
+export async function submitRequest(context: Context, requesterId: string, input: Submission) {
+  const draft = await draftOf(context, requesterId, input);
+  const outcome = found(await store(context, draft));
+  if ('error' in outcome) throw outcome.error;
+  const stored = found(outcome.result?.requester_id === requesterId ? outcome.result : undefined);
+  if (stored.content_hash !== draft.content_hash) throw new Refusal(commonErrors.id_reused);
+  return draft.id;
 }

@@ -1,33 +1,62 @@
 import { sql } from 'kysely';
 
 import type { Context } from '#platform/context';
-import { handleDueRows, type Sweep, SWEEP_BATCH } from '#platform/deadlines';
-import { transact } from '#platform/work';
+import { handleDueRows, handleTogether, type Sweep, SWEEP_BATCH } from '#platform/deadlines';
+import type { Work } from '#platform/work';
 
 import { notifyRequester } from './change-status';
-import { findCandidate } from './matching';
-import { offerNext } from './offer-next';
-import { tryLockRequest, updateRequest } from './rows';
+import { findCandidates, findFreeTrades, type Need } from './matching';
+import { offerEachNext } from './offer-next';
+import { tryLockRequest, tryLockRequests, updateRequest } from './rows';
+
+const REGIONS_PER_DEGREE = 2;
+// From a region's centre to its corners, at the equator.
+const REGION_REACH_METRES = 40_000;
+// Few, since the embedded database does nothing else during a statement.
+const SEARCHED_AT_ONCE = 20;
 
 const unmatched = ({ db }: Context) =>
   db.selectFrom('requests').where('status', '=', sql.lit('unmatched'));
 
-/** One at a time, so that whoever has waited longest gets a technician who has come free. */
+/** In a storm thousands wait and nobody is free, which one look at each region shows. */
+async function withHope<Waiting extends Required<Need>>(context: Context, needs: Waiting[]) {
+  const snap = (degrees: number) => Math.round(degrees * REGIONS_PER_DEGREE) / REGIONS_PER_DEGREE;
+  const tradesByRegion = new Map<string, Set<string>>();
+  const hopeful: Waiting[] = [];
+  for (const need of needs) {
+    const centre = { lat: snap(need.lat), lng: snap(need.lng) };
+    const region = `${centre.lat} ${centre.lng}`;
+    const trades =
+      tradesByRegion.get(region) ?? (await findFreeTrades(context, centre, REGION_REACH_METRES));
+    tradesByRegion.set(region, trades);
+    if (trades.has(need.category)) hopeful.push(need);
+  }
+  return hopeful;
+}
+
+async function offerAgain(work: Work, ids: string[]) {
+  const locked = await tryLockRequests(work, ids);
+  const requests = locked.filter(({ status }) => status === 'unmatched');
+  await offerEachNext(work, requests);
+  return requests.length > 0;
+}
+
+/** Oldest first, so that whoever has waited longest gets a technician who has come free. */
 export const keepSearching: Sweep = {
   name: 'unmatched search',
   everyMs: 3000,
   async run(context) {
-    const needs = await unmatched(context)
+    const waiting = await unmatched(context)
       .select(['id', 'requester_id', 'category', 'lat', 'lng'])
       .where('search_until', '>', context.clock.now())
       .orderBy('created_at')
       .execute();
-    for (const need of needs) {
-      if (!(await findCandidate(context, need))) continue;
-      await transact(context, async (work) => {
-        const request = await tryLockRequest(work, need.id);
-        if (request?.status === 'unmatched') await offerNext(work, request);
-      });
+    const hopeful = await withHope(context, waiting);
+    while (hopeful.length > 0) {
+      const needs = hopeful.splice(0, SEARCHED_AT_ONCE);
+      const shortlists = await findCandidates(context, needs, 1);
+      const ids = needs.filter((_, index) => shortlists[index]?.length).map(({ id }) => id);
+      await handleTogether(context, ids, offerAgain);
     }
   },
 };

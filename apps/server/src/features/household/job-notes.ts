@@ -1,6 +1,8 @@
 import { distanceMetres, type Point } from '@repair/contract/geo';
 import { AT_HOME_METRES, type HomeNotes } from '@repair/contract/requests';
+import { sql } from 'kysely';
 
+import { inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
 
 import type { HouseholdRow } from './tables';
@@ -8,14 +10,19 @@ import type { HouseholdRow } from './tables';
 const isAt = ({ lat, lng }: Pick<HouseholdRow, 'lat' | 'lng'>, point: Point) =>
   lat !== null && lng !== null && distanceMetres({ lat, lng }, point) <= AT_HOME_METRES;
 
-/** The owner's household, if `point` is where it is saved. */
-export async function findHomeId({ db }: Context, ownerId: string, point: Point) {
-  const home = await db
+/** For each visit, the owner's household if `point` is where it is saved. */
+export async function findHomeIds({ db }: Context, visits: { ownerId: string; point: Point }[]) {
+  const ownerIds = visits.map(({ ownerId }) => ownerId);
+  const rows = await db
     .selectFrom('households')
-    .select(['id', 'lat', 'lng'])
-    .where('owner_id', '=', ownerId)
-    .executeTakeFirst();
-  return home && isAt(home, point) ? home.id : undefined;
+    .select(['id', 'owner_id', 'lat', 'lng'])
+    .where('owner_id', '=', sql<string>`any(${ownerIds})`)
+    .execute();
+  const homes = inOrderOf(ownerIds, rows, 'owner_id');
+  return visits.map(({ point }, index) => {
+    const home = homes[index];
+    return home && isAt(home, point) ? home.id : null;
+  });
 }
 
 interface JobAtHome {

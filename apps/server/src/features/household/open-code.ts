@@ -1,7 +1,7 @@
 import type { householdRoutes } from '@repair/contract/household';
 import { sql } from 'kysely';
 
-import { createBatcher } from '#platform/batcher';
+import { createBatcher, inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
 import { sendPage } from '#platform/http/page';
 import type { Call } from '#platform/http/routes';
@@ -19,8 +19,7 @@ async function findByTokens({ db }: Context, tokens: string[]) {
     .selectAll()
     .where('qr_token', '=', sql<string>`any(${tokens})`)
     .execute();
-  const byToken = new Map(homes.map((home) => [home.qr_token, home]));
-  return tokens.map((token) => byToken.get(token));
+  return inOrderOf(tokens, homes, 'qr_token');
 }
 
 /** A live code costs one indexed read, which readers who arrive together share. */

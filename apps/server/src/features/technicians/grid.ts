@@ -29,30 +29,34 @@ function boxAround({ lat, lng }: Point, metres: number) {
   };
 }
 
-/** A table `ring` with a row for each radius, in order, for `techniciansInRing` to read. */
-export const ringsAround = (centre: Point, radii: number[]) => sql`
+/** Bands around a centre, each from the last radius out to its own, for `RINGS` to read. */
+export const ringsAround = (centre: Point, radii: number[]) =>
+  radii.map((metres, index) => ({ beyond: radii[index - 1] ?? -1, ...boxAround(centre, metres) }));
+
+/** A table `ring`, in order, from the `rings` of a row `need`. */
+export const RINGS = sql`
   rows from (
-    json_to_recordset(${JSON.stringify(radii.map((metres) => boxAround(centre, metres)))}::json)
-    as (metres int, first_row int, last_row int, first_column int, last_column int)
+    json_to_recordset(need.rings)
+    as (beyond int, metres int, first_row int, last_row int, first_column int, last_column int)
   ) with ordinality as ring`;
 
-/** The technicians in the cells of `ring`, each with `metres` to the centre, to the nearest metre. */
-export function techniciansInRing({ lat, lng }: Point) {
-  const columns = sql.lit(COLUMNS);
-  return sql`(
-    select technicians.*, round(${sql.lit(2 * EARTH_RADIUS_M)} * asin(sqrt(least(1,
-      sin(radians(lat - ${lat}) / 2) ^ 2
-      + cos(radians(${lat}::float8)) * cos(radians(lat)) * sin(radians(lng - ${lng}) / 2) ^ 2
+/** The technicians in `ring`, each with their distance from `need` in whole `metres`. */
+export const TECHNICIANS_IN_RING = sql.raw(`(
+  select * from (
+    select technicians.*, round(${2 * EARTH_RADIUS_M} * asin(sqrt(least(1,
+      sin(radians(lat - need.lat) / 2) ^ 2
+      + cos(radians(need.lat)) * cos(radians(lat)) * sin(radians(lng - need.lng) / 2) ^ 2
     )))) as metres
     from generate_series(ring.first_row, ring.last_row) as grid_row
     join (values
-      (ring.first_column, least(ring.last_column, ${columns} - 1)),
-      (0, ring.last_column - ${columns})
+      (ring.first_column, least(ring.last_column, ${COLUMNS} - 1)),
+      (0, ring.last_column - ${COLUMNS})
     ) as span (west, east) on west <= east
     join lateral (
       select * from technicians
-      where cell between grid_row * ${columns} + west and grid_row * ${columns} + east
+      where cell between grid_row * ${COLUMNS} + west and grid_row * ${COLUMNS} + east
       offset 0
     ) as technicians on true
-  )`;
-}
+  ) as measured
+  where metres <= ring.metres and metres > ring.beyond
+)`);
