@@ -11,14 +11,15 @@ import {
   MAX_AMOUNT_MINOR,
   pageQuery,
   reasonText,
-  requiredText,
+  text,
 } from './fields';
 import { type RequestStatus, requestStatus } from './request-status';
 import { defineRoutes } from './route';
 
 export const MAX_BILL_LINES = 20;
 
-export const billLine = z.object({ label: requiredText(120), amountMinor: amountMinor.min(1) });
+export const lineLabel = text(120);
+export const billLine = z.object({ label: lineLabel.min(1), amountMinor: amountMinor.min(1) });
 export type BillLine = z.infer<typeof billLine>;
 
 export const totalOf = (lines: Pick<BillLine, 'amountMinor'>[]) =>
