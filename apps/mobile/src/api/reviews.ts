@@ -11,7 +11,8 @@ const reviewKey = (requestId: string) => ['reviews', 'own', requestId];
 export const useOwnReview = (id: string) =>
   useQuery({
     queryKey: reviewKey(id),
-    queryFn: async ({ signal }) => (await call(reviewRoutes.get, { params: { id }, signal })).review,
+    queryFn: async ({ signal }) =>
+      (await call(reviewRoutes.get, { params: { id }, signal })).review,
   });
 
 export const useSaveReview = (id: string) =>

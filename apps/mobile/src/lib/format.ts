@@ -55,6 +55,10 @@ export const formatTime = (moment: Moment) => formatMoment(moment, TIME);
 export const formatDate = (moment: Moment) =>
   formatMoment(moment, { year: 'numeric', ...DAY_OF_YEAR });
 
+/** From YYYY-MM. */
+export const formatMonth = (month: string) =>
+  formatMoment(month, { year: 'numeric', month: 'long' });
+
 /** The time alone for today, else with its day. */
 export const formatWhen = (moment: Moment) =>
   formatMoment(moment, isToday(toDate(moment)) ? TIME : { ...DAY_OF_YEAR, ...TIME });

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import { Chip } from '@/components/ui/chip';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-fields';
+import type { Tone } from '@/components/ui/tones';
 import { useZodForm } from '@/hooks/use-zod-form';
 
 const reasonForm = z.object({ reason: reasonText });
@@ -15,6 +16,7 @@ interface ReasonSheetProps {
   message: string;
   confirmLabel: string;
   cancelLabel?: string;
+  tone?: Tone;
   /** Common reasons, each of which fills the field with one tap. */
   suggestions?: string[];
   onConfirm: (reason: string) => Promise<unknown>;

@@ -19,7 +19,8 @@ export function useCheckout(requestId: string, bill: Bill | undefined) {
   const start = useStartPayment(requestId);
   const [page, setPage] = useState<OpenPage>();
   const payment = bill?.payment;
-  const hasResult = page && payment?.id === page.paymentId && payment.status !== page.openedAs;
+  if (page && payment?.id === page.paymentId && payment.status !== page.openedAs)
+    setPage(undefined);
 
   const isFocused = useIsFocused();
   const paidHere = start.isSuccess && bill?.status === 'paid';
@@ -39,7 +40,7 @@ export function useCheckout(requestId: string, bill: Bill | undefined) {
     pay,
     busy: start.isPending,
     failure: start.error?.message,
-    pageUrl: hasResult ? undefined : page?.url,
+    pageUrl: page?.url,
     closePage: () => setPage(undefined),
   };
 }

@@ -4,6 +4,7 @@ import Headset from 'lucide-react-native/icons/headset';
 import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import QrCode from 'lucide-react-native/icons/qr-code';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import Wrench from 'lucide-react-native/icons/wrench';
@@ -26,6 +27,7 @@ const DESTINATIONS: Destination[] = [
   { name: 'network', icon: Users, roles: ROLES },
   { name: 'chats', icon: MessageCircle, roles: ROLES },
   { name: 'settings', icon: Settings, roles: ROLES },
+  { name: 'history', icon: ReceiptText, roles: ROLES },
 ];
 
 export const TAB_BAR_SIZE = 5;

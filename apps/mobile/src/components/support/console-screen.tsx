@@ -17,6 +17,7 @@ const QUEUES = [
   { key: 'requests', kinds: ['unmatched', 'stalled'] },
   { key: 'chats', kinds: ['chat'] },
   { key: 'technicians', kinds: ['vetting'] },
+  { key: 'disputes', kinds: ['dispute'] },
 ] as const satisfies { key: string; kinds: SupportItemKind[] }[];
 
 export function ConsoleScreen() {

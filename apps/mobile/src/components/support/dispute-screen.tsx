@@ -33,7 +33,10 @@ export function DisputeScreen({ id }: { id: string }) {
             second={
               <>
                 <Card>
-                  <LabelledValue label={t('dispute.reason')} value={reason || t('dispute.erased')} />
+                  <LabelledValue
+                    label={t('dispute.reason')}
+                    value={reason || t('dispute.erased')}
+                  />
                 </Card>
                 {actions.length > 0 ? <Record actions={actions} /> : null}
                 {standingOf(bill) === 'paid' ? <Decision bill={bill} how="refund" /> : null}

@@ -18,6 +18,7 @@ const AGE_REFRESH_MS = 15_000;
 function pathOf({ kind, threadId, technicianId, requestId }: SupportItem) {
   if (kind === 'chat') return `/threads/${threadId}`;
   if (kind === 'vetting') return `/support/technicians/${technicianId}`;
+  if (kind === 'dispute') return `/support/disputes/${requestId}`;
   return `/support/requests/${requestId}`;
 }
 

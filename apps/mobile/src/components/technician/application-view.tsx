@@ -8,6 +8,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
+import { UnbilledSection } from '@/components/payments/unbilled-section';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
 import { IconDisc } from '@/components/ui/icon';
@@ -39,6 +40,7 @@ export function ApplicationView({ technician }: { technician: Technician | null 
     return (
       <WorkFrame>
         <StandingCard standing={standing} reason={technician.vettingNote} />
+        <UnbilledSection />
         <DocumentSection documents={technician.documents} />
         <BusinessSection technician={technician} />
       </WorkFrame>

@@ -1,6 +1,8 @@
 import type { Technician } from '@repair/contract/technicians';
 import type { ReactNode } from 'react';
 
+import { UnbilledSection } from '@/components/payments/unbilled-section';
+
 import { BusinessSection } from './business-section';
 import { DocumentSection } from './document-section';
 import { DutyCard } from './duty-card';
@@ -11,6 +13,7 @@ export function DutyView({ technician, news }: { technician: Technician; news: R
   return (
     <WorkFrame>
       {news}
+      <UnbilledSection />
       <DutyCard technician={technician} />
       <InsuranceNotice technician={technician} />
       <ChangeNotice technician={technician} />

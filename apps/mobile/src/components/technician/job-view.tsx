@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner, ErrorBanner } from '@/components/common/banner';
 import { JobMap } from '@/components/map/job-map';
+import { BillRow, SendAmountButton } from '@/components/payments/bill-links';
 import { RequestPhotos } from '@/components/photos/request-photos';
 import { RequestSummary } from '@/components/requests/request-summary';
 import { RequestStatusPill } from '@/components/requests/status-pill';
@@ -23,6 +24,7 @@ export function JobView({ job }: { job: RepairRequest }) {
   const { t } = useTranslation('technician');
   const { status, nextStep, unsent, refusal } = useJobProgress(job);
   const travelling = isTravelling(status);
+  const onSite = job.status === 'on_site';
   const steps = unsent.map(({ payload }) => t(`steps.${payload.status}`)).join(', ');
   const isStuck = unsent[0]?.state === 'waiting';
 
@@ -41,6 +43,7 @@ export function JobView({ job }: { job: RepairRequest }) {
               message={t(isStuck ? 'unsent.waiting' : 'unsent.sending')}
             />
           ) : null}
+          {onSite ? <SendAmountButton requestId={job.id} variant="outline" /> : null}
           {nextStep ? <JobStepButton requestId={job.id} step={nextStep} /> : null}
         </>
       }
@@ -52,6 +55,7 @@ export function JobView({ job }: { job: RepairRequest }) {
       <RequestSummary request={job} trailing={<RequestStatusPill status={job.status} />}>
         <JobActions job={job} />
       </RequestSummary>
+      {onSite ? <BillRow requestId={job.id} /> : null}
       {job.doorCode ? (
         <DoorCode code={job.doorCode} hint={t('job.door_code', { name: job.requesterName })} />
       ) : null}

@@ -1,5 +1,7 @@
 import type { AssignedTechnician } from '@repair/contract/requests';
+import { router } from 'expo-router';
 import BadgeCheck from 'lucide-react-native/icons/badge-check';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,6 +12,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { LabelledValue } from '@/components/ui/labelled-value';
 import { StatusPill } from '@/components/ui/status-pill';
+import { spokenLines, Tappable } from '@/components/ui/tappable';
 import { Heading, Text } from '@/components/ui/text';
 import { formatDate, formatMoney, formatNumber } from '@/lib/format';
 
@@ -22,9 +25,12 @@ interface TechnicianCardProps {
 }
 
 export function TechnicianCard({ technician, doorCode }: TechnicianCardProps) {
-  const { t } = useTranslation('tracking');
+  const { t } = useTranslation(['tracking', 'reviews']);
   const { currency } = useService();
   const { name, rating, ratingCount: count } = technician;
+  const score = rating
+    ? t('technician.rating', { rating: formatNumber(rating), count })
+    : t('technician.unrated');
   const price = (minor: number | null) => (minor === null ? null : formatMoney(minor, currency));
   const facts = [
     ['licence', technician.licenceNo],
@@ -35,7 +41,17 @@ export function TechnicianCard({ technician, doorCode }: TechnicianCardProps) {
 
   return (
     <Card testID="technician-card">
-      <View className="flex-row items-center gap-3">
+      <Tappable
+        label={spokenLines(
+          name,
+          t('technician.vetted'),
+          technician.businessName,
+          score,
+          t('reviews:profile.open'),
+        )}
+        onPress={() => router.push(`/technicians/${technician.id}`)}
+        className="flex-row items-center gap-3"
+      >
         <Avatar name={name} size={56} tone="info" />
         <View className="flex-1">
           <View className="flex-row flex-wrap items-center justify-between gap-x-2">
@@ -48,13 +64,12 @@ export function TechnicianCard({ technician, doorCode }: TechnicianCardProps) {
           <View className="flex-row items-center gap-1">
             <Icon as={Star} size={14} tone={rating ? 'warning' : 'muted'} filled={!!rating} />
             <Text variant="small" className="shrink">
-              {rating
-                ? t('technician.rating', { rating: formatNumber(rating), count })
-                : t('technician.unrated')}
+              {score}
             </Text>
+            <Icon as={ChevronRight} size={16} tone="muted" />
           </View>
         </View>
-      </View>
+      </Tappable>
       {doorCode ? <DoorCode code={doorCode} hint={t('door_code.hint')} /> : null}
       <View className="flex-row flex-wrap gap-3">
         {facts.map(([fact, value]) =>

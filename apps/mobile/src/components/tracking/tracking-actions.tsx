@@ -9,8 +9,10 @@ import { View } from 'react-native';
 
 import { useCancelRequest } from '@/api/requests';
 import { useThreads, useUnreadCount } from '@/api/threads';
-import { Button } from '@/components/ui/button';
+import { GoPayButton, ReviewButton } from '@/components/payments/bill-links';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { useUser } from '@/stores/session';
 
 /** Tracking's footer. */
 export function TrackingActions({ request }: { request: RepairRequest }) {
@@ -18,6 +20,7 @@ export function TrackingActions({ request }: { request: RepairRequest }) {
   const { id, status, technician } = request;
   const cancel = useCancelRequest(id);
   const [isAsking, setAsking] = useState(false);
+  const isOwn = useUser()?.id === request.requesterId;
 
   function close() {
     setAsking(false);
@@ -27,6 +30,15 @@ export function TrackingActions({ request }: { request: RepairRequest }) {
   if (status === 'cancelled') {
     return (
       <Button label={t('common:actions.go_home')} size="lg" onPress={() => router.dismissTo('/')} />
+    );
+  }
+  if (isOwn && (status === 'completed' || status === 'paid')) {
+    const Next = status === 'paid' ? ReviewButton : GoPayButton;
+    return (
+      <View className="flex-row flex-wrap gap-3">
+        <ChatButton request={request} variant="outline" />
+        <Next requestId={id} className="grow-[9]" />
+      </View>
     );
   }
   return (
@@ -60,13 +72,16 @@ export function TrackingActions({ request }: { request: RepairRequest }) {
   );
 }
 
-function ChatButton({ request: { threadId, technician } }: { request: RepairRequest }) {
+type ChatButtonProps = { request: RepairRequest } & Pick<ButtonProps, 'variant'>;
+
+function ChatButton({ request: { threadId, technician }, variant }: ChatButtonProps) {
   const { t } = useTranslation('tracking');
   return (
     <Button
       label={t('chat')}
       accessibilityLabel={technician ? t('chat_with', { name: technician.name }) : undefined}
       icon={MessageCircle}
+      variant={variant}
       size="lg"
       count={useUnreadCount(threadId)}
       onPress={() => router.push(`/threads/${threadId}`)}

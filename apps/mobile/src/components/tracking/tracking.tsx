@@ -1,9 +1,11 @@
+import { isBillable } from '@repair/contract/payments';
 import { isJob, isOpen, isTravelling, isWaiting } from '@repair/contract/request-status';
 import { useTranslation } from 'react-i18next';
 
 import type { TimedRequest } from '@/api/requests';
 import { TellContactsButton } from '@/components/alerts/safety-buttons';
 import { Banner } from '@/components/common/banner';
+import { BillRow } from '@/components/payments/bill-links';
 import { RequestPhotos } from '@/components/photos/request-photos';
 import { FirstMinutes } from '@/components/requests/first-minutes';
 import { RequestSummary } from '@/components/requests/request-summary';
@@ -33,6 +35,7 @@ export function Tracking({ request }: { request: TimedRequest }) {
       {request.stalled && technician ? (
         <StalledNotice requestId={id} name={technician.name} />
       ) : null}
+      {isBillable(status) || status === 'paid' ? <BillRow requestId={id} /> : null}
       {isTravelling(status) ? <LiveMap key={technician?.id} request={request} /> : null}
       {technician && status !== 'cancelled' ? (
         <TechnicianCard

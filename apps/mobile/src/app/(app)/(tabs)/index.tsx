@@ -9,6 +9,7 @@ import {
   EmergencyDisclaimer,
 } from '@/components/common/emergency-dial-button';
 import { Screen } from '@/components/common/screen';
+import { HistoryRow } from '@/components/history/history-row';
 import { CalmWelcome } from '@/components/home/calm-welcome';
 import { DraftCard } from '@/components/home/draft-card';
 import { NeedHelpButton } from '@/components/home/need-help-button';
@@ -36,6 +37,7 @@ export default function HomeScreen() {
       {draft || requests.length > 0 ? null : <CalmWelcome />}
       <SafetyButtons />
       <HouseholdPrompt />
+      <HistoryRow />
       <EmergencyDisclaimer />
     </Screen>
   );
