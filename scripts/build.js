@@ -1,4 +1,4 @@
-// Builds dist/cli.js and dist/web. With --server, only the first.
+// Builds the command and the web app into dist. With --server, only the first.
 import { existsSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
@@ -11,6 +11,8 @@ const SHARED_INPUTS = [
   'scripts/build.js',
   'packages/contract',
 ];
+
+const EMBEDDED_DATABASE = 'node_modules/@electric-sql/pglite/package.json';
 
 async function buildServer() {
   announce('Building the server');
@@ -31,11 +33,21 @@ async function buildServer() {
   });
 }
 
+async function buildEmptyDatabase() {
+  const { PGlite } = await import('@electric-sql/pglite');
+  const database = await PGlite.create();
+  await database.exec('checkpoint');
+  const archive = await database.dumpDataDir('gzip');
+  await database.close();
+  writeFileSync('dist/empty-database.tar.gz', Buffer.from(await archive.arrayBuffer()));
+}
+
 function buildWebApp() {
   announce('Building the web app (about a minute, the first time)');
   run('npx expo export --platform web --output-dir ../../dist/web', {
     cwd: 'apps/mobile',
     env: {
+      APP_ENV: 'development',
       EXPO_OFFLINE: '1',
       EXPO_NO_TELEMETRY: '1',
       NODE_ENV: 'production',
@@ -55,6 +67,7 @@ function buildWebApp() {
 
 installPackages();
 await unlessCurrent('dist/.server-stamp', [...SHARED_INPUTS, 'apps/server'], buildServer);
+await unlessCurrent('dist/.database-stamp', [EMBEDDED_DATABASE], buildEmptyDatabase);
 if (!process.argv.includes('--server')) {
   await unlessCurrent('dist/.web-stamp', [...SHARED_INPUTS, 'apps/mobile'], buildWebApp);
 }
