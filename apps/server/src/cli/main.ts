@@ -24,6 +24,12 @@ program
 
 addImportCommands(program);
 
+program
+  .command('copy-to')
+  .description('copy the embedded database in DATA_DIR into an empty PostgreSQL')
+  .argument('<url>', 'postgres://USER:PASSWORD@HOST/DATABASE')
+  .action(async (url) => (await import('./copy-to')).copyTo(url));
+
 try {
   await program.parseAsync();
 } catch (error) {

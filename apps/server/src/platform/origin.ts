@@ -5,6 +5,13 @@ const ALL_INTERFACES = ['0.0.0.0', '::'];
 
 export const isLoopback = (host: string) => /^(localhost|127\.[\d.]+|\[?::1\]?)$/.test(host);
 
+export const NEEDS_HTTPS = 'must start with https://, unless it is a loopback address';
+
+export function isPrivateInTransit(url: string) {
+  const { protocol, hostname } = new URL(url);
+  return protocol === 'https:' || isLoopback(hostname);
+}
+
 const networkAddress = () =>
   Object.values(os.networkInterfaces())
     .flat()

@@ -4,6 +4,7 @@ import { type CountryCode, isSupportedCountry } from 'libphonenumber-js/max';
 import { z } from 'zod';
 
 import { SetupError } from './errors';
+import { isPrivateInTransit, NEEDS_HTTPS } from './origin';
 import { parsePhone } from './phones';
 
 export type Mode = 'demo' | 'serve';
@@ -13,7 +14,13 @@ const DEFAULT_DATA_DIRS: Record<Mode, string> = {
   serve: 'repair-dispatch-data',
 };
 
-const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
+export const POSTGRES_ADDRESS = /^postgres(ql)?:\/\//;
+
+const webAddress = z.url({
+  protocol: /^https?$/,
+  abort: true,
+  error: 'must be an http or https address',
+});
 
 const proxy = z.union([
   z.enum(['loopback', 'linklocal', 'uniquelocal']),
@@ -30,10 +37,7 @@ const environment = z.object({
   HOST: z.string().default('127.0.0.1'),
   PUBLIC_URL: webAddress.transform((url) => url.replace(/\/+$/, '')).optional(),
   DATA_DIR: z.string().optional(),
-  DATABASE_URL: z
-    .string()
-    .regex(/^postgres(ql)?:\/\//, 'must start with postgres://')
-    .optional(),
+  DATABASE_URL: z.string().regex(POSTGRES_ADDRESS, 'must start with postgres://').optional(),
   SUPPORT_PHONES: z.string().default(''),
   SMS_GATEWAY_URL: webAddress.optional(),
   PROVIDERS: z.string().optional(),
@@ -60,7 +64,7 @@ const environment = z.object({
     .regex(/^\+?\d{2,15}$/, 'must be digits')
     .default('911'),
   GOOGLE_MAPS_WEB_KEY: z.string().optional(),
-  OIDC_ISSUER: webAddress.optional(),
+  OIDC_ISSUER: webAddress.refine(isPrivateInTransit, NEEDS_HTTPS).optional(),
   OIDC_CLIENT_ID: z.string().optional(),
   OIDC_NAME: z.string().optional(),
   TRUST_PROXY: z
@@ -84,6 +88,10 @@ export function readSettings(mode: Mode, variables: NodeJS.ProcessEnv) {
     throw new SetupError(
       error.issues.map(({ path, message }) => `${path.join()}: ${message}`).join('\n'),
     );
+  }
+  if (!env.OIDC_ISSUER !== !env.OIDC_CLIENT_ID) {
+    const missing = env.OIDC_ISSUER ? 'OIDC_CLIENT_ID' : 'OIDC_ISSUER';
+    throw new SetupError(`${missing}: sign-in with a provider needs its issuer and client id both`);
   }
   return {
     demo: mode === 'demo',
