@@ -26,8 +26,8 @@ export const runCli = (args, env = {}) =>
   spawnSync(process.execPath, [findCli(), ...args], { env: environment(env), encoding: 'utf8' });
 
 /** Runs a command of the built bin until its output gives an address that matches `announcement`. */
-async function startCli(args, env, announcement) {
-  const child = spawn(process.execPath, [findCli(), ...args], { env: environment(env) });
+async function startCli(args, env, announcement, cli = findCli()) {
+  const child = spawn(process.execPath, [cli, ...args], { env: environment(env) });
   const exited = new Promise((resolve) => child.once('close', resolve));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
@@ -65,7 +65,7 @@ export const startServeProcess = (env) =>
  * Runs the built `demo` as a process of its own, and gives its world and `stop`. The database is
  * in memory unless `env` names a DATA_DIR or DATABASE_URL.
  */
-export async function startDemoServer({ empty = true, env = {} } = {}) {
+export async function startDemoServer({ empty = true, env = {}, cli = findCli() } = {}) {
   const scratch = env.DATA_DIR ? undefined : scratchDir();
   const flags = [
     ...(empty ? ['--empty'] : []),
@@ -75,6 +75,7 @@ export async function startDemoServer({ empty = true, env = {} } = {}) {
     ['demo', ...flags],
     { DATA_DIR: scratch, ...env },
     /(http:\S+)\/app\//,
+    cli,
   );
   return {
     ...createWorld(demo.url),

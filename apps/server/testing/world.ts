@@ -23,8 +23,10 @@ export const north = (km, from = HOME) => ({
   lng: from.lng,
 });
 
-/** People and situations, made through the public API of a demo server. */
-export function createWorld(url) {
+const signInToDemo = (stranger, phone) => stranger.call(demoRoutes.signIn, { body: { phone } });
+
+/** People and situations, made through the public API. `serve` needs a `signIn` of its own. */
+export function createWorld(url, signIn = signInToDemo) {
   const stranger = createClient(url);
   let people = 0;
   let agent;
@@ -33,7 +35,7 @@ export function createWorld(url) {
 
   /** A signed-in, onboarded person: a client with `id`, `phone` and `user`. */
   async function person({ phone = newPhone(), ...changes } = {}) {
-    const { token } = await stranger.call(demoRoutes.signIn, { body: { phone } });
+    const { token } = await signIn(stranger, phone);
     const client = createClient(url, token);
     const body = { displayName: 'Ada Rivera', onboarded: true, ...changes };
     const user = await client.call(accountRoutes.updateMe, { body });

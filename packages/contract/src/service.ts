@@ -24,6 +24,13 @@ export const serviceRoutes = defineRoutes({
       outboxAgeSeconds: z.number(),
     }),
   },
+  openApi: {
+    method: 'GET',
+    path: '/openapi.json',
+    summary: 'This API, described in OpenAPI 3.1',
+    access: 'public',
+    output: z.looseObject({ openapi: z.string() }),
+  },
   info: {
     method: 'GET',
     path: '/service',

@@ -2,11 +2,11 @@ import { systemClock } from '#platform/clock';
 import { openStorage } from '#platform/database/open';
 import { SetupError } from '#platform/errors';
 import { createLog } from '#platform/log';
-import { isLoopback } from '#platform/origin';
+import { isPrivateInTransit, NEEDS_HTTPS } from '#platform/origin';
 import { readSettings, type Settings } from '#platform/settings';
 import { createKannelSms } from '#providers/kannel';
 import { loadOperatorProviders } from '#providers/operator-module';
-import { createSocketPush } from '#providers/socket-push';
+import { createSocketPush, withBrowsers } from '#providers/socket-push';
 import { openRouter } from '#providers/valhalla-router';
 
 import { startServer } from '../server';
@@ -21,11 +21,9 @@ function findAddressFault({ publicUrl, trustProxy }: Settings) {
   if (!publicUrl) {
     return 'PUBLIC_URL: set the address at which people reach this server. QR stickers carry it for years.';
   }
-  const { protocol, hostname, href, origin } = new URL(publicUrl);
+  const { protocol, href, origin } = new URL(publicUrl);
   if (href !== `${origin}/`) return `PUBLIC_URL: must be a bare address, such as ${origin}`;
-  if (protocol === 'http:' && !isLoopback(hostname)) {
-    return 'PUBLIC_URL: must start with https://, unless it is a loopback address.';
-  }
+  if (!isPrivateInTransit(publicUrl)) return `PUBLIC_URL: ${NEEDS_HTTPS}`;
   if (protocol === 'https:' && !trustProxy) {
     return 'TRUST_PROXY: name the address of the proxy that serves https, such as loopback. Otherwise all users would share one rate limit.';
   }
@@ -52,14 +50,23 @@ export async function runServe() {
     log,
     storage,
     clock: systemClock,
-    createProviders: (bus) => ({
-      notifier: { sendSms, sendPush: own.sendPush ?? createSocketPush(bus) },
-      router,
-      payments: own.payments,
-      billing: own.billing,
-    }),
+    createProviders(bus) {
+      const socketPush = createSocketPush(bus);
+      const sendPush = own.sendPush ? withBrowsers(own.sendPush, socketPush) : socketPush;
+      return {
+        notifier: { sendSms, sendPush },
+        router,
+        payments: own.payments,
+        billing: own.billing,
+      };
+    },
     webRoot: WEB_ROOT,
   }).catch(explainListenFault);
+  // Node would print the error's message, which may quote what a user typed.
+  process.on('uncaughtException', (err) => {
+    log.fatal({ err }, 'crashed');
+    process.exit(1);
+  });
   server.startTimers();
   stopOnSignal(async () => {
     log.info('stopping');

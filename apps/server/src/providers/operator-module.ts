@@ -14,8 +14,8 @@ const exportsShape = z
   .strictObject({
     sendSms: method,
     sendPush: method,
-    payments: z.object({}),
-    billing: z.object({}),
+    payments: z.object({ createPayment: method, getOutcome: method, refund: method }),
+    billing: z.object({ startPurchase: method, restore: method, getPlan: method }),
   })
   .partial();
 
@@ -27,5 +27,7 @@ export async function loadOperatorProviders(file: string): Promise<OperatorProvi
   const { error } = exportsShape.safeParse(exported);
   if (!error) return exported;
   const names = Object.keys(exportsShape.shape).join(', ');
-  throw new SetupError(`PROVIDERS: ${file} may export only ${names}.\n${z.prettifyError(error)}`);
+  throw new SetupError(
+    `PROVIDERS: ${file} may export ${names}, and nothing else.\n${z.prettifyError(error)}`,
+  );
 }

@@ -1,3 +1,5 @@
+import { setTimeout as wait } from 'node:timers/promises';
+
 import { commonErrors } from '@repair/contract/errors';
 import { sql } from 'kysely';
 
@@ -5,22 +7,32 @@ import { secondsBetween } from '#platform/clock';
 import type { Context } from '#platform/context';
 import { Refusal } from '#platform/errors';
 
+const ANSWER_WITHIN_MS = 5000;
 const MAX_OVERDUE_SECONDS = 10;
 const MAX_OUTBOX_AGE_SECONDS = 60;
 
+/** The deadlines are those on which someone in an emergency waits. */
+const oldestWaiting = sql<{ deadline: Date | null; notice: Date | null }>`
+  select least(
+    (select min(expires_at) from offers where state = 'live'),
+    (select min(progress_check_at) from requests where progress_check_at is not null),
+    (select min(least(advise_at, search_until)) from requests where status = 'unmatched'),
+    (select min(remind_at) from safety_alerts where remind_at is not null)
+  ) as deadline,
+  (select min(created_at) from outbox where settled_at is null) as notice`;
+
 /** Being behind is still a 200: the app takes anything else to mean that it is offline. */
 export async function checkHealth({ db, clock }: Context) {
-  const { rows } = await sql<{ deadline: Date | null; notice: Date | null }>`
-    select (select min(expires_at) from offers where state = 'live') as deadline,
-      (select min(created_at) from outbox where settled_at is null) as notice`
-    .execute(db)
-    .catch(() => {
-      throw new Refusal(commonErrors.unavailable);
-    });
-  const secondsSince = (time?: Date | null) =>
+  const answer = await Promise.race([
+    oldestWaiting.execute(db).catch(() => undefined),
+    wait(ANSWER_WITHIN_MS, undefined, { ref: false }),
+  ]);
+  const oldest = answer?.rows[0];
+  if (!oldest) throw new Refusal(commonErrors.unavailable);
+  const secondsSince = (time: Date | null) =>
     time ? Math.max(0, secondsBetween(time, clock.now())) : 0;
-  const overdueSeconds = secondsSince(rows[0]?.deadline);
-  const outboxAgeSeconds = secondsSince(rows[0]?.notice);
+  const overdueSeconds = secondsSince(oldest.deadline);
+  const outboxAgeSeconds = secondsSince(oldest.notice);
   const behind = overdueSeconds > MAX_OVERDUE_SECONDS || outboxAgeSeconds > MAX_OUTBOX_AGE_SECONDS;
   return { status: behind ? 'behind' : 'ok', overdueSeconds, outboxAgeSeconds } as const;
 }

@@ -5,6 +5,8 @@ import { sql } from 'kysely';
 import { SUPPORT } from '#platform/realtime/bus';
 import type { Work } from '#platform/work';
 
+import { oweTexts, TOPIC_KIND } from './text-agents';
+
 interface NewItem {
   kind: SupportItemKind;
   subjectId: string;
@@ -40,9 +42,10 @@ export async function openSupportItem(
       message: `support:notices.${kind}`,
       params: { category },
       link: '/console',
-      topic: `support:${opened.id}`,
+      topic: `${TOPIC_KIND}:${opened.id}`,
     });
   }
+  await oweTexts(work, { id: opened.id, kind });
   refreshSupport(work);
   return true;
 }

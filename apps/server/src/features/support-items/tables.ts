@@ -15,6 +15,7 @@ declare module '#platform/database/tables' {
       opened_at: Date;
       closed_at: Date | null;
     };
+    support_texts: { item_id: string; phone: string; due_at: Date; texted_at: Date | null };
     support_actions: {
       id: Generated<number>;
       agent_id: string;

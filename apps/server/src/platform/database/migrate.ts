@@ -10,10 +10,8 @@ const toMigration = (statements: string): Migration => ({
 });
 
 /** Safe for processes that start together: the migrator holds a lock. */
-export async function migrate(db: Database) {
-  const named = Object.entries(migrations).map(
-    ([name, text]) => [name, toMigration(text)] as const,
-  );
+export async function migrate(db: Database, wanted = migrations) {
+  const named = Object.entries(wanted).map(([name, text]) => [name, toMigration(text)] as const);
   const provider = { getMigrations: async () => Object.fromEntries(named) };
   const { error } = await new Migrator({ db, provider }).migrateToLatest();
   if (error) throw error;

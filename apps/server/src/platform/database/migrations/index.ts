@@ -10,6 +10,7 @@ import { places } from './places';
 import { platform } from './platform';
 import { providerSignIn } from './provider-sign-in';
 import { reviews } from './reviews';
+import { supportTexts } from './support-texts';
 
 /** Applied in the order of their names. A released one is never edited. */
 export const migrations: Record<string, string> = {
@@ -25,4 +26,5 @@ export const migrations: Record<string, string> = {
   '010-community': community,
   '011-provider-sign-in': providerSignIn,
   '012-deletion': deletion,
+  '013-support-texts': supportTexts,
 };
