@@ -6,11 +6,15 @@ import { spend } from './limits';
 
 export const DAILY_TEXTS = { normal: 200, urgent: 500 };
 
+// These are counted when they are queued, so that no run of other texts can crowd them out.
+const HAS_OWN_BUDGET = /^(accounts|alerts):/;
+
 type Text = Pick<OutboxTable, 'recipient' | 'priority' | 'message'>;
 
-/** Each feature has its own room at a number, so no run of status texts crowds out an alert. */
+/** Counts a text to a number, so that raising and cancelling requests cannot run up a bill. */
 export async function hasRoomForText(context: Context, { recipient, priority, message }: Text) {
-  const name = `${priority} texts from ${message.split(':')[0]}`;
+  if (HAS_OWN_BUDGET.test(message)) return true;
+  const name = `${priority} texts`;
   try {
     await spend(context, { name, limit: DAILY_TEXTS[priority], windowSeconds: DAY }, recipient);
     return true;

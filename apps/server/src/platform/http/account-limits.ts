@@ -35,7 +35,8 @@ export function limitEachAccount(http: FastifyInstance, clock: Clock) {
     const reads = route.method === 'GET' || route.method === 'HEAD';
     const count = createCallLimit(clock, reads ? READS_PER_MINUTE : WRITES_PER_MINUTE);
     route.preParsing = (request, reply, _payload, done) => {
-      const caller = request.getDecorator<Caller | undefined>('caller');
+      // Not `getDecorator`, which throws on the web app's routes, where nobody is looked up.
+      const { caller } = request as { caller?: Caller };
       if (!caller) return done();
       count(caller.id);
       if (isUpload(request)) void waitForTurn(caller.id, reply.raw).then(() => done());

@@ -1,3 +1,4 @@
+import type { MultipartFile } from '@fastify/multipart';
 import { commonErrors } from '@repair/contract/errors';
 import type { FastifyRequest } from 'fastify';
 
@@ -10,14 +11,20 @@ export interface Upload {
 
 export async function readUpload(request: FastifyRequest): Promise<Upload> {
   if (!request.isMultipart()) throw new Refusal(commonErrors.file_missing);
-  let upload: Upload | undefined;
+  let part: MultipartFile | undefined;
+  let content: Buffer | undefined;
   try {
-    const part = await request.file();
-    if (part) upload = { name: part.filename, content: await part.toBuffer() };
-  } catch (error) {
-    const tooLarge = error instanceof request.server.multipartErrors.RequestFileTooLargeError;
+    part = await request.file();
+    // Left alone, the parser reads a file of any length to its end before refusing it.
+    part?.file.once('limit', () => part?.file.destroy());
+    content = await part?.toBuffer();
+  } catch {
+    const tooLarge = part?.file.truncated;
     throw new Refusal(tooLarge ? commonErrors.file_too_large : commonErrors.malformed_request);
+  } finally {
+    // Many clients read no answer until they have sent everything.
+    request.raw.unpipe().resume();
   }
-  if (!upload?.content.length) throw new Refusal(commonErrors.file_missing);
-  return upload;
+  if (!part || !content?.length) throw new Refusal(commonErrors.file_missing);
+  return { name: part.filename, content };
 }

@@ -2,6 +2,7 @@ import type { SendResult } from '#providers/notifier';
 
 import { addSeconds } from '../clock';
 import type { Context } from '../context';
+import { hasRoomForText } from '../text-cap';
 import { translate } from '../texts';
 import type { Claimed } from './claim';
 
@@ -11,7 +12,7 @@ const RETRY_AFTER_SECONDS = [1, 3, 10, 30, 60, 120, 300];
 export interface Attempt {
   row: Claimed;
   state: SendResult;
-  /** `expired`, `push_off`, `refused`, `unreachable`, or what `dropWaiting` was given. */
+  /** `expired`, `push_off`, `text_limit`, `refused`, `unreachable`, or what `dropWaiting` was given. */
   reason?: string;
   retryAt?: Date;
 }
@@ -49,6 +50,8 @@ export async function deliver(
     return { row, state: 'failed', reason: row.reason ?? 'expired' };
   if (row.channel === 'push' && !row.push_opt_in)
     return { row, state: 'failed', reason: 'push_off' };
+  if (row.channel === 'sms' && row.attempts === 1 && !(await hasRoomForText(context, row)))
+    return { row, state: 'failed', reason: 'text_limit' };
   try {
     const state = await withinTimeout(send(context, row));
     if (state === 'sent' || state === 'queued') return { row, state };
