@@ -74,7 +74,9 @@ test('check 9, payment: after paying 150.00 the request is paid and the review s
     await expectAccessible(page, 'review');
     await button(page, 'Post review').click();
     await button(page, '4 (1 review), See reviews').click();
-    await expect(page.getByTestId('review')).toContainText(/Ada\w+ \d{4}Quick and tidy. Ask me: •••/);
+    await expect(page.getByTestId('review')).toContainText(
+      /Ada\w+ \d{4}Quick and tidy. Ask me: •••/,
+    );
     await expectAccessible(page, 'review-profile');
   });
 

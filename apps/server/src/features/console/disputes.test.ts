@@ -49,7 +49,9 @@ test('a refund is in full, once, with a reason, and records who made it', async 
   expect(outcomes.sort()).toEqual(['200', '409 already_refunded']);
   expect(await read(job)).toMatchObject({
     bill: { disputed: false, payment: { status: 'refunded' } },
-    actions: [{ action: 'refund', agentName: 'Sam Support', reason: 'Charged twice for the valve' }],
+    actions: [
+      { action: 'refund', agentName: 'Sam Support', reason: 'Charged twice for the valve' },
+    ],
   });
   const { items } = await job.requester.call(paymentRoutes.history);
   expect(items).toMatchObject([{ refunded: true }]);
