@@ -133,7 +133,6 @@ export const communityErrors = defineErrors('community', {
   unit_occupied: 409,
   unit_invite_unknown: 404,
   already_resident: 409,
-  check_ended: 409,
   too_many_checks: 429,
 });
 

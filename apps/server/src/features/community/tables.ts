@@ -1,6 +1,8 @@
 import type { Plan, SubscriptionStatus } from '@repair/contract/community';
-import type { Precision } from '@repair/contract/places';
+import type { Place } from '@repair/contract/places';
 import type { Generated, Selectable } from 'kysely';
+
+import type { NullableJson } from '#platform/database/tables';
 
 interface OrganisationsTable {
   id: Generated<string>;
@@ -15,14 +17,12 @@ interface OrganisationsTable {
   version: Generated<number>;
 }
 
-export interface UnitRow {
+interface UnitsTable {
   id: string;
   org_id: string;
   label: string;
   address: string;
-  lat: number | null;
-  lng: number | null;
-  precision: Precision | null;
+  place: NullableJson<Place>;
   invite_code: string | null;
   invite_expires_at: Date | null;
 }
@@ -34,12 +34,13 @@ export interface SafetyCheckRow {
   closed_at: Date | null;
 }
 
+export type UnitRow = Selectable<UnitsTable>;
 export type OrganisationRow = Selectable<OrganisationsTable>;
 
 declare module '#platform/database/tables' {
   interface Tables {
     organisations: OrganisationsTable;
-    units: UnitRow;
+    units: UnitsTable;
     safety_checks: SafetyCheckRow;
     /** Assigns a household to a unit by its owner, who may have saved no profile. */
     residents: {
@@ -47,6 +48,8 @@ declare module '#platform/database/tables' {
       unit_id: string;
       /** The manager sees nothing from before this. */
       joined_at: Date;
+      /** The unit's place as they accepted it, so that moving the unit reveals nothing new. */
+      place: NullableJson<Place>;
       answered_check_id: string | null;
       answered_at: Date | null;
     };

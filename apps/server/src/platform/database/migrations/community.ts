@@ -16,12 +16,9 @@ export const community = /* sql */ `
     org_id uuid not null references organisations on delete cascade,
     label text not null,
     address text not null,
-    lat double precision,
-    lng double precision,
-    precision text check (precision in ('address', 'postcode')),
+    place jsonb,
     invite_code text unique,
     invite_expires_at timestamptz,
-    check (num_nulls(lat, lng, precision) in (0, 3)),
     check (num_nulls(invite_code, invite_expires_at) in (0, 2))
   );
   create index units_organisation on units (org_id);
@@ -53,6 +50,7 @@ export const community = /* sql */ `
     user_id uuid primary key references users,
     unit_id uuid not null unique references units on delete cascade,
     joined_at timestamptz not null,
+    place jsonb,
     answered_check_id uuid,
     answered_at timestamptz
   );
