@@ -1,6 +1,6 @@
 import type { Work } from '#platform/work';
 
-import { refresh, stopAsking } from './notices';
+import { refreshManager, stopAsking } from './notices';
 
 export async function leaveUnit(work: Work, userId: string) {
   const left = await work.db
@@ -13,7 +13,7 @@ export async function leaveUnit(work: Work, userId: string) {
     .executeTakeFirst();
   if (!left) return;
   await stopAsking(work, [userId]);
-  refresh(work, left.manager_id);
+  refreshManager(work, left.manager_id);
 }
 
 /** Takes someone out of their unit, and erases any organisation of theirs with all that it holds. */

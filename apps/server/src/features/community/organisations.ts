@@ -5,7 +5,7 @@ import type { Context } from '#platform/context';
 import { found, Refusal } from '#platform/errors';
 import { transact, type Work } from '#platform/work';
 
-import { refresh } from './notices';
+import { refreshManager } from './notices';
 import type { OrganisationRow } from './tables';
 
 export const organisationOf = ({ db }: Context, managerId: string) =>
@@ -55,7 +55,7 @@ export const manage = <Result>(
       await organisationOf(work, managerId).forNoKeyUpdate().executeTakeFirst(),
     );
     await refuseIfReadOnly(work, organisation, options);
-    refresh(work, managerId);
+    refreshManager(work, managerId);
     return change(work, organisation);
   });
 

@@ -20,7 +20,8 @@ import { north } from '#testing/world';
 const world = useTestServer();
 const HOUR = 3600;
 
-const buy = (person, body = {}) => person.outcome(planRoutes.buy, { body: { plan: 'small', ...body } });
+const buy = (person, body = {}) =>
+  person.outcome(planRoutes.buy, { body: { plan: 'small', ...body } });
 const restore = (person, receipt?) => person.outcome(planRoutes.restore, { body: { receipt } });
 const flip = (person, status) => person.call(demoBillingRoutes.flip, { body: { status } });
 const planOf = async (person) => (await person.call(planRoutes.get)).subscription;
@@ -192,7 +193,10 @@ test('the small plan holds 25 units and the large 250; a shrunk plan loses none'
   expect(await mona.outcome(communityRoutes.startCheck)).toBe('200');
 
   await buy(mona, { plan: 'large' });
-  await world.db.insertInto('units').values(await unitRows(224)).execute();
+  await world.db
+    .insertInto('units')
+    .values(await unitRows(224))
+    .execute();
   expect([await tryToAdd(mona), await tryToAdd(mona)]).toEqual(['200', '409 unit_limit_reached']);
   expect((await mona.call(communityRoutes.listUnits)).items).toHaveLength(250);
 });
@@ -203,20 +207,23 @@ async function unitRows(count) {
   return Array.from({ length: count }, row);
 }
 
-test.runIf(POSTGRES_URL)('units added at once stop at the limit, by the database alone', async () => {
-  const mona = await manager(world);
-  const outcomes = await Promise.all(Array.from({ length: 40 }, () => tryToAdd(mona)));
-  expect(outcomes.sort()).toEqual([
-    ...Array(25).fill('200'),
-    ...Array(15).fill('409 unit_limit_reached'),
-  ]);
+test.runIf(POSTGRES_URL)(
+  'units added at once stop at the limit, by the database alone',
+  async () => {
+    const mona = await manager(world);
+    const outcomes = await Promise.all(Array.from({ length: 40 }, () => tryToAdd(mona)));
+    expect(outcomes.sort()).toEqual([
+      ...Array(25).fill('200'),
+      ...Array(15).fill('409 unit_limit_reached'),
+    ]);
 
-  await world.db.deleteFrom('units').execute();
-  const inserts = await Promise.allSettled(
-    (await unitRows(60)).map((row) => world.db.insertInto('units').values(row).execute()),
-  );
-  expect(inserts.flatMap(({ reason }) => reason?.constraint ?? [])).toEqual(
-    Array(35).fill('units_within_limit'),
-  );
-  expect(await planOf(mona)).toMatchObject({ unitCount: 25 });
-});
+    await world.db.deleteFrom('units').execute();
+    const inserts = await Promise.allSettled(
+      (await unitRows(60)).map((row) => world.db.insertInto('units').values(row).execute()),
+    );
+    expect(inserts.flatMap(({ reason }) => reason?.constraint ?? [])).toEqual(
+      Array(35).fill('units_within_limit'),
+    );
+    expect(await planOf(mona)).toMatchObject({ unitCount: 25 });
+  },
+);

@@ -11,7 +11,7 @@ import { type Budget, spend } from '#platform/limits';
 import { transact, type Work } from '#platform/work';
 import type { Billing, Buyer, Subscription } from '#providers/billing';
 
-import { refresh } from './notices';
+import { refreshManager } from './notices';
 import { organisationOf, refuseOn, subscriptionView } from './organisations';
 import { applySubscription, subscriptionColumns } from './subscriptions';
 
@@ -71,7 +71,7 @@ const adopt = (context: Context, userId: string, subscription: Subscription) =>
       .values({ manager_id: userId, ...subscriptionColumns(work, subscription) })
       .returningAll()
       .executeTakeFirstOrThrow();
-    refresh(work, userId);
+    refreshManager(work, userId);
     return subscriptionView(work, created);
   }).catch(
     refuseOn('organisations_one_per_subscription', new Refusal(communityErrors.subscription_taken)),

@@ -12,7 +12,7 @@ import { found, Refusal } from '#platform/errors';
 import { type Budget, spend } from '#platform/limits';
 import { transact } from '#platform/work';
 
-import { refresh, stopAsking } from './notices';
+import { refreshManager, refreshResidents, stopAsking } from './notices';
 import { checkUnderWay } from './safety-checks';
 import { replyTo, unitsWithResidents } from './safety-status';
 
@@ -82,7 +82,8 @@ export async function acceptInvite(context: Context, userId: string, code: strin
         place: place && JSON.stringify(place),
       })
       .execute();
-    refresh(work, userId, manager_id);
+    refreshResidents(work, [userId]);
+    refreshManager(work, manager_id);
   });
 }
 
@@ -105,7 +106,7 @@ export const answerCheck = (context: Context, userId: string, given: NewAlert) =
       .where('user_id', '=', userId)
       .execute();
     await stopAsking(work, [userId]);
-    refresh(work, home.manager_id);
+    refreshManager(work, home.manager_id);
 
     const isRepeat =
       recorded instanceof Refusal &&

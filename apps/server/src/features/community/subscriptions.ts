@@ -7,7 +7,7 @@ import type { Sweep } from '#platform/deadlines';
 import { transact, type Work } from '#platform/work';
 import type { Billing, Subscription } from '#providers/billing';
 
-import { refresh } from './notices';
+import { refreshManager } from './notices';
 import { organisationOf } from './organisations';
 import type { OrganisationRow } from './tables';
 
@@ -31,7 +31,7 @@ export function applySubscription(
 ) {
   const { status, plan } = subscription;
   const statusChanged = status !== organisation.sub_status;
-  if (statusChanged || plan !== organisation.plan) refresh(work, organisation.manager_id);
+  if (statusChanged || plan !== organisation.plan) refreshManager(work, organisation.manager_id);
   if (statusChanged && status !== 'active') {
     work.notify({
       userId: organisation.manager_id,

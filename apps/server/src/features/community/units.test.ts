@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { accountRoutes } from '@repair/contract/accounts';
 import { alertRoutes } from '@repair/contract/alerts';
 import { chatRoutes } from '@repair/contract/chat';
 import { communityRoutes, residentRoutes } from '@repair/contract/community';
+import { deletionRoutes } from '@repair/contract/deletion';
 import { householdRoutes } from '@repair/contract/household';
 import { requestRoutes } from '@repair/contract/requests';
 import { expect, test } from 'vitest';
@@ -131,7 +131,9 @@ test("the manager sees a status and the unit's requests, from joining until leav
     expect(await mona.outcome(route, { params: { id: here.id } })).toBe('404 not_found');
 
   const moved = { params: { id: unit.id }, body: mona.unitBody(north(9)) };
-  expect((await mona.call(communityRoutes.editUnit, moved)).openRequests).toEqual(seen.openRequests);
+  expect((await mona.call(communityRoutes.editUnit, moved)).openRequests).toEqual(
+    seen.openRequests,
+  );
   await ada.call(residentRoutes.leave);
   const empty = { safety: null, openRequests: [] };
   expect(await firstUnit(mona)).toMatchObject({ ...empty, resident: null });
@@ -206,8 +208,8 @@ test('help, safe and help again within a minute ends as help', async () => {
 test('deleting an account ends a residency, or a whole organisation, at once', async () => {
   const mona = await manager(world);
   const [ada, ben] = await Promise.all((await mona.addUnits(2)).map((unit) => mona.moveIn(unit)));
-  await ada.call(accountRoutes.deleteMe);
+  await ada.call(deletionRoutes.deleteMe);
   expect((await firstUnit(mona)).resident).toBeNull();
-  await mona.call(accountRoutes.deleteMe);
+  await mona.call(deletionRoutes.deleteMe);
   expect(await residencyOf(ben)).toBeNull();
 });

@@ -16,7 +16,7 @@ import type { Work } from '#platform/work';
 
 import { unitViews } from './dashboard';
 import { leaveUnit } from './forget';
-import { refresh } from './notices';
+import { refreshResidents } from './notices';
 import { loadOrganisation, manage, refuseIfReadOnly, refuseOn } from './organisations';
 import type { OrganisationRow, UnitRow } from './tables';
 
@@ -106,7 +106,7 @@ export async function editUnit(context: Context, ref: UnitRef, given: NewUnit) {
       .where('id', '=', unit.id)
       .execute();
     const resident = await residentOf(work, unit.id);
-    if (resident) refresh(work, resident);
+    if (resident) refreshResidents(work, [resident]);
     return viewOf(work, organisation, unit.id);
   });
 }
