@@ -15,7 +15,7 @@ export function useRepeatCountdown(status: AlertStatus) {
   return Math.max(0, Math.ceil((data?.waitSeconds[status] ?? 0) - elapsed));
 }
 
-function toBody({ status, note, place }: AlertContent) {
+export function toAlertBody({ status, note, place }: AlertContent) {
   const fix = place?.point && {
     ...place.point,
     accuracyM: place.accuracyM,
@@ -52,7 +52,7 @@ export function useSendAlert({ onSent, onNoConnection }: Reactions) {
     const holdBack = !isOnline && isFirstTry;
     setHeldBack(holdBack);
     if (holdBack) return onNoConnection(content);
-    const body = inDoubt && inDoubt.note === content.note ? inDoubt : toBody(content);
+    const body = inDoubt && inDoubt.note === content.note ? inDoubt : toAlertBody(content);
     try {
       await post.mutateAsync(body);
     } catch (error) {

@@ -24,6 +24,8 @@ export function describeProgress({ recipients, unanswered }: SentAlert) {
   );
   if (helpers.length > 0) return helpers.join('\n');
   if (unanswered) return i18n.t('alerts:sent.unanswered.short');
+  // Only an answer to a building's manager can have no recipients.
+  if (recipients.length === 0) return i18n.t('community:answer.shown');
   const anySent = recipients.some(({ state }) => state === 'sent');
   return i18n.t(anySent ? 'alerts:sent.waiting' : 'alerts:sent.none_sent');
 }

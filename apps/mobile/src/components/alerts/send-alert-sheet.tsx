@@ -2,16 +2,19 @@ import { type AlertStatus, MAX_NOTE_LENGTH, newAlert } from '@repair/contract/al
 import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Users from 'lucide-react-native/icons/users';
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useAlertOverview } from '@/api/alerts';
 import { useContacts } from '@/api/network';
+import { useResidency } from '@/api/residency';
 import { Banner } from '@/components/common/banner';
 import {
   EmergencyDialButton,
   EmergencyDisclaimer,
 } from '@/components/common/emergency-dial-button';
+import { AnswerSheet } from '@/components/community/answer-sheet';
 import { ContactForm } from '@/components/network/contact-form';
 import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
@@ -38,12 +41,23 @@ interface SendAlertSheetProps {
 }
 
 export function SendAlertSheet(props: SendAlertSheetProps) {
-  const { t } = useTranslation('alerts');
-  if (useContacts().data?.length !== 0) return <ConfirmAlert {...props} />;
+  const { t } = useTranslation(['alerts', 'community']);
+  const hasContacts = useContacts().data?.length !== 0;
+  const residency = useResidency().data;
+  const [toManager, setToManager] = useState(false);
+  if (toManager) return <AnswerSheet status={props.status} onClose={props.onClose} />;
+  if (hasContacts) return <ConfirmAlert {...props} />;
   return (
     <Sheet open holdOpen onClose={props.onClose} title={t('send.no_contacts.title')}>
       <Text>{t('send.no_contacts.message')}</Text>
       <EmergencyDialButton />
+      {residency ? (
+        <Button
+          label={t('community:answer.instead')}
+          size="lg"
+          onPress={() => setToManager(true)}
+        />
+      ) : null}
       <ContactForm />
     </Sheet>
   );

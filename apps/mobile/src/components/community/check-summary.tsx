@@ -68,7 +68,10 @@ export function CheckSummary({ check, readOnly }: { check: SafetyCheck; readOnly
               key={reply}
               accessible
               testID={`count-${reply}`}
-              className={cn('grow basis-[5rem] items-center rounded-lg p-2', toneClasses[tone].wash)}
+              className={cn(
+                'grow basis-[5rem] items-center rounded-lg p-2',
+                toneClasses[tone].wash,
+              )}
             >
               <Text tone={tone} className="text-3xl font-bold">
                 {check.counts[reply]}

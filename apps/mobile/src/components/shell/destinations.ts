@@ -1,5 +1,6 @@
 import { type Role, ROLES } from '@repair/contract/route';
 import type { LucideIcon } from 'lucide-react-native';
+import Building from 'lucide-react-native/icons/building';
 import Headset from 'lucide-react-native/icons/headset';
 import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
@@ -22,6 +23,7 @@ export interface Destination {
 const DESTINATIONS: Destination[] = [
   { name: 'work', icon: Wrench, roles: ['technician'] },
   { name: 'console', icon: Headset, roles: ['support'] },
+  { name: 'community', icon: Building, roles: ['manager'] },
   { name: 'index', icon: House, roles: ROLES },
   { name: 'household', icon: QrCode, roles: ROLES },
   { name: 'network', icon: Users, roles: ROLES },

@@ -9,6 +9,7 @@ import {
   EmergencyDisclaimer,
 } from '@/components/common/emergency-dial-button';
 import { Screen } from '@/components/common/screen';
+import { CheckCard } from '@/components/community/check-card';
 import { HistoryRow } from '@/components/history/history-row';
 import { CalmWelcome } from '@/components/home/calm-welcome';
 import { DraftCard } from '@/components/home/draft-card';
@@ -29,6 +30,7 @@ export default function HomeScreen() {
       onRefresh={() => refreshQueries()}
       footer={<NeedHelpButton />}
     >
+      <CheckCard />
       <OpenAlerts />
       {draft ? <DraftCard draft={draft} /> : null}
       {requests.map((request) => (

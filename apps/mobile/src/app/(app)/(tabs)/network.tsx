@@ -5,6 +5,7 @@ import { useAlertOverview } from '@/api/alerts';
 import { refreshQueries } from '@/api/query-client';
 import { AlertHistory } from '@/components/alerts/alert-history';
 import { Screen } from '@/components/common/screen';
+import { BuildingSection } from '@/components/community/building-section';
 import { AddContactButton } from '@/components/network/add-contact-button';
 import { ContactList } from '@/components/network/contact-list';
 import { InviteRow } from '@/components/network/invite-row';
@@ -35,6 +36,7 @@ export default function NetworkScreen() {
           <ContactList />
           <InviteRow />
           <Memberships />
+          <BuildingSection />
         </>
       ) : (
         <AlertHistory side={part} />

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '@/components/common/screen';
+import { PlanSection } from '@/components/community/plan-section';
 import { AccountSection } from '@/components/settings/account-section';
 import { DeletionSection } from '@/components/settings/deletion-section';
 import { NotificationSection } from '@/components/settings/notification-section';
@@ -17,6 +18,7 @@ export default function SettingsScreen() {
       <AccountSection user={user} />
       <NotificationSection user={user} />
       <ThemeSection />
+      <PlanSection user={user} />
       <SignOutSection />
       <DeletionSection user={user} />
     </Screen>
