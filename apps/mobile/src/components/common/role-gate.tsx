@@ -11,7 +11,7 @@ import { Screen } from './screen';
 import { EmptyState } from './states';
 
 interface RoleGateProps {
-  only: Exclude<Role, 'requester'>;
+  only: Extract<Role, 'technician' | 'support'>;
 }
 
 /** Gives everyone else a plain refusal. The server checks the role too. */
