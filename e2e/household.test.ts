@@ -17,6 +17,7 @@ import {
   visibleText,
 } from './support';
 import { catchPrint, readOnPaper, scanScreen } from './support/qr';
+import { beginRequest, continueToReview, sendRequest } from './support/requesting';
 
 const ADDRESS = '12 Elm Street, Cambridge, MA 02139';
 const PROFILE = {
@@ -229,4 +230,27 @@ test('editing asks before anything is lost, overwritten or left on an old door',
   await expect(screenTitle(page)).toHaveText('Household');
   await expect(page).toHaveURL(/\/household(\?|$)/);
   expect((await ada.load()).pets).toBe('A parrot');
+});
+
+test('a request at home gives its technician the notes, until the job ends', async ({
+  world,
+  open,
+}) => {
+  const [ada, tom] = [await owner(world), await world.technician()];
+  const page = await open(ada);
+  await beginRequest(page);
+  await expect(visibleText(page, 'left of the stairs')).toBeVisible();
+  await page.getByRole('checkbox', { name: 'Share my access note' }).click();
+  await continueToReview(page);
+  const id = await sendRequest(page);
+
+  await tom.accept();
+  const van = await open(tom, '/work');
+  for (const note of [PROFILE.hazards, PROFILE.pets, 'left of the stairs', PROFILE.accessNote]) {
+    await expect(visibleText(van, note)).toBeVisible();
+  }
+  await snap(van, 'job-home-notes');
+  expect(await van.content()).not.toContain('oxygen');
+  for (const status of ['en_route', 'on_site', 'completed']) await tom.setStatus(id, status);
+  await expect(van.getByText(PROFILE.accessNote)).toHaveCount(0);
 });
