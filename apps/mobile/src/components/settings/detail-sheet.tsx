@@ -2,6 +2,8 @@ import { type User, userChanges } from '@repair/contract/accounts';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateMe } from '@/api/accounts';
+import { useGeocode } from '@/api/places';
+import { AddressSuggestions } from '@/components/common/address-suggestions';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FormTextField } from '@/components/ui/form-fields';
 import { useZodForm } from '@/hooks/use-zod-form';
@@ -18,8 +20,11 @@ interface DetailSheetProps {
 export function DetailSheet({ detail, user, onClose }: DetailSheetProps) {
   const { t } = useTranslation(['settings', 'common']);
   const update = useUpdateMe();
+  const geocode = useGeocode();
   const form = useZodForm(userChanges, { [detail]: user[detail] });
   const save = form.submit(async (changes) => {
+    // Better found wanting now than in an emergency.
+    if (changes.address) await geocode.mutateAsync(changes.address);
     await update.mutateAsync(changes);
     onClose();
   });
@@ -44,6 +49,15 @@ export function DetailSheet({ detail, user, onClose }: DetailSheetProps) {
         autoComplete={AUTOFILL[detail]}
         onSubmitEditing={save}
       />
+      {detail === 'address' ? (
+        <AddressSuggestions
+          suggestions={geocode.error?.suggestions}
+          onPick={(address) => {
+            form.setValue('address', address, { shouldValidate: true });
+            geocode.reset();
+          }}
+        />
+      ) : null}
     </ConfirmSheet>
   );
 }

@@ -4,13 +4,14 @@ import Radar from 'lucide-react-native/icons/radar';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSampleTown } from '@/api/demo';
 import { Banner } from '@/components/common/banner';
 import { Button } from '@/components/ui/button';
 import type { Tone } from '@/components/ui/tones';
 import { useFixAge } from '@/hooks/use-fix-age';
 import { usePermission } from '@/hooks/use-permission';
 import { openSystemSettings } from '@/lib/system-settings';
-import { shareLocationNow } from '@/services/duty/share-location';
+import { shareLocationNow, shareSamplePosition } from '@/services/duty/share-location';
 import { useIsOnline } from '@/stores/connection';
 import { useSharing } from '@/stores/sharing';
 
@@ -23,7 +24,7 @@ const TRIP_WARNING_SECONDS = 120;
 export function OfferReach() {
   const { t } = useTranslation('technician');
   const age = useFixAge();
-  const { problem, worksInBackground, lastFixAt } = useSharing();
+  const { problem, worksInBackground, lastFixAt, sample } = useSharing();
   const isOnline = useIsOnline();
 
   if (age >= FIX_STALE_SECONDS) {
@@ -31,7 +32,7 @@ export function OfferReach() {
     if (isFirstTry) return <Banner icon={Radar} title={t('reach.locating')} />;
     return <LocationWarning tone="danger" title={t('reach.stopped')} />;
   }
-  if (age >= FIX_WARNING_SECONDS || problem === 'refused' || problem === 'switched_off') {
+  if (age >= FIX_WARNING_SECONDS || (problem && problem !== 'no_signal')) {
     const minutes = Math.ceil((FIX_STALE_SECONDS - age) / 60);
     return <LocationWarning tone="warning" title={t('reach.stopping', { minutes })} />;
   }
@@ -42,7 +43,7 @@ export function OfferReach() {
       tone="success"
       icon={Radar}
       title={t('reach.waiting')}
-      message={t(worksInBackground ? 'reach.may_close' : 'reach.keep_open')}
+      message={t(`reach.${sample ? 'sample' : worksInBackground ? 'may_close' : 'keep_open'}`)}
     />
   );
 }
@@ -66,7 +67,25 @@ function LocationWarning({ tone, title }: { tone: Tone; title: string }) {
       icon={LocateOff}
       title={title}
       message={t(`reach.why.${problem ?? (isOnline ? 'no_signal' : 'offline')}`)}
-      action={<Remedy />}
+      action={
+        <>
+          <Remedy />
+          <SamplePositionButton />
+        </>
+      }
+    />
+  );
+}
+
+function SamplePositionButton() {
+  const { t } = useTranslation('technician');
+  const town = useSampleTown();
+  if (!town) return null;
+  return (
+    <Button
+      variant="outline"
+      label={t('reach.use_sample', { town: town.name })}
+      onPress={() => shareSamplePosition(town.centre)}
     />
   );
 }

@@ -1,4 +1,5 @@
 import {
+  MAX_FIX_ACCURACY_M,
   ON_JOB_FIX_INTERVAL_SECONDS,
   technicianRoutes,
   WAITING_FIX_INTERVAL_SECONDS,
@@ -29,7 +30,7 @@ export function makeFixDue() {
 export function setDuty(duty: Duty | null) {
   if (duty === useSharing.getState().duty) return;
   dutyChanges++;
-  useSharing.setState(duty === 'off' ? { duty, problem: null } : { duty });
+  useSharing.setState(duty === 'off' ? { duty, problem: null, sample: null } : { duty });
 }
 
 /** Posts a fix if one is due. A fix that fails is not queued: the next one is better. */
@@ -38,7 +39,9 @@ export async function reportFix(fix: DeviceFix) {
   const sentAt = Date.now();
   const changesBefore = dutyChanges;
   dueAt = sentAt + RETRY_MS;
-  useSharing.setState({ problem: null });
+  const isTooRough = (fix.accuracyM ?? 0) > MAX_FIX_ACCURACY_M;
+  useSharing.setState({ problem: isTooRough ? 'too_rough' : null });
+  if (isTooRough) return;
   try {
     const { duty } = await call(technicianRoutes.reportFix, { body: fix });
     useSharing.setState({ lastFixAt: sentAt - fix.ageMs });

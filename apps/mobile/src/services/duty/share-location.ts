@@ -1,3 +1,4 @@
+import type { Point } from '@repair/contract/geo';
 import { isTravelling } from '@repair/contract/request-status';
 import { QueryObserver } from '@tanstack/react-query';
 
@@ -6,7 +7,7 @@ import { technicianQuery } from '@/api/technician';
 import { workQuery } from '@/api/work';
 import { onResume } from '@/lib/foreground';
 import { createListeners, type Stop, stopAll } from '@/lib/listeners';
-import { locate } from '@/lib/location/locate';
+import { locate, type Located } from '@/lib/location/locate';
 import { createTimer } from '@/lib/timing';
 import { doubtBackgroundUpdates, setBackgroundPace } from '@/services/duty/background-updates';
 import {
@@ -28,6 +29,18 @@ const FIX_WAIT_MS = 8000;
 const freshFixWanted = createListeners();
 /** For a "Try again" button, and after location has been allowed. */
 export const shareLocationNow = freshFixWanted.emit;
+
+export function shareSamplePosition(sample: Point) {
+  useSharing.setState({ sample });
+  shareLocationNow();
+}
+
+async function takeFix(): Promise<Located> {
+  const { sample } = useSharing.getState();
+  return sample
+    ? { fix: { ...sample, accuracyM: null, ageMs: 0 } }
+    : locate({ waitMs: FIX_WAIT_MS, ask: false });
+}
 
 const cachedWork = () => queryClient.getQueryData(workQuery.queryKey);
 
@@ -64,7 +77,7 @@ function askOnTimer(): Stop {
     const { duty } = useSharing.getState();
     if (duty === null || duty === 'off') return;
     if (isFixDue()) {
-      const { fix, reason } = await locate({ waitMs: FIX_WAIT_MS, ask: false });
+      const { fix, reason } = await takeFix();
       if (thisRound !== round) return;
       if (fix) await reportFix(fix);
       else useSharing.setState({ problem: reason });
@@ -112,7 +125,7 @@ function shareAsTechnician(): Stop {
     stop();
     setDuty(null);
     makeFixDue();
-    useSharing.setState({ problem: null, lastFixAt: null });
+    useSharing.setState({ problem: null, sample: null, lastFixAt: null });
     // Android closes the screens when the app is swiped away; the technician is still on duty.
     if (useSession.getState().status !== 'starting') void setBackgroundPace(null);
   };

@@ -39,6 +39,8 @@ export function AddressFields({ form, saved, pinned, autoFocus }: AddressFieldsP
   const { control, setValue } = form;
   const address = useWatch({ control, name: 'address' });
   const precision = saved?.address === address && !pinned ? saved.precision : undefined;
+  const pick = (match: string) =>
+    setValue('address', match, { shouldDirty: true, shouldValidate: true });
   return (
     <>
       <FormTextField
@@ -50,13 +52,9 @@ export function AddressFields({ form, saved, pinned, autoFocus }: AddressFieldsP
         autoComplete="street-address"
         autoFocus={autoFocus}
       />
+      {address ? null : <AddressSuggestions onPick={pick} />}
       {precision === 'postcode' ? <Banner title={t('editor.pin.approximate')} /> : null}
-      {precision === null ? (
-        <Unplaced
-          address={address}
-          onPick={(match) => setValue('address', match, { shouldDirty: true })}
-        />
-      ) : null}
+      {precision === null ? <Unplaced address={address} onPick={pick} /> : null}
     </>
   );
 }
