@@ -92,7 +92,7 @@ export async function startServer(options: ServerOptions) {
     providers: await options.createProviders(bus),
     secret: await loadSecret(db),
     publicUrl: () => settings.publicUrl ?? url,
-    wakeOutbox: () => outbox.wake(),
+    wakeOutbox: (lanes) => outbox.wake(lanes),
   };
 
   const outbox = createOutbox(context);

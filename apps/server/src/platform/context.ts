@@ -5,6 +5,7 @@ import type { Providers } from '#providers/providers';
 
 import type { Clock } from './clock';
 import type { Database } from './database/tables';
+import type { Lane } from './outbox/queue';
 import type { Bus } from './realtime/bus';
 import type { Settings } from './settings';
 
@@ -20,7 +21,7 @@ export interface Context {
   secret: string;
   /** The address that links and QR codes carry, with no trailing slash. */
   publicUrl(): string;
-  wakeOutbox(): void;
+  wakeOutbox(lanes: Lane[]): void;
 }
 
 export interface Caller {

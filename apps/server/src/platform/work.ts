@@ -67,10 +67,10 @@ async function runOnce<Result>(context: Context, job: (work: Work) => Promise<Re
       publish: (to, frame) => effects.push(() => context.bus.publish('frame', { to, frame })),
       afterCommit: (effect) => effects.push(effect),
     });
-    if (notices.length > 0) await queueNotices(db, now, notices);
+    const lanes = notices.length > 0 ? await queueNotices(db, now, notices) : [];
+    effects.push(() => context.wakeOutbox(lanes));
     return outcome;
   });
   for (const effect of effects) effect();
-  if (notices.length > 0) context.wakeOutbox();
   return result;
 }

@@ -4,11 +4,11 @@ import { type Selectable, sql } from 'kysely';
 import { addSeconds } from '../clock';
 import type { Context } from '../context';
 import type { OutboxTable } from '../database/tables';
+import type { Lane } from './queue';
 
 /** A row whose process died while sending it is tried again after this long. */
 const LEASE_SECONDS = 20;
 
-export type Lane = Pick<OutboxTable, 'channel' | 'priority'>;
 export type Claimed = Selectable<OutboxTable> & { devices: Device[]; push_opt_in: boolean | null };
 
 /** Takes only each recipient's oldest row in the lane, so that their notices keep their order. */

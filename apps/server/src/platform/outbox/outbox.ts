@@ -1,8 +1,9 @@
 import { createBatcher } from '../batcher';
 import type { Context } from '../context';
 import { transact, type Work } from '../work';
-import { claim, type Claimed, type Lane } from './claim';
+import { claim, type Claimed } from './claim';
 import { type Attempt, deliver } from './deliver';
+import type { Lane } from './queue';
 import { settle } from './settle';
 
 const POLL_MS = 500;
@@ -66,10 +67,13 @@ export function createOutbox(context: Context) {
       return [];
     });
     const wakeLane = () => track(fill(null));
-    return wakeLane;
+    return { ...lane, wakeLane };
   });
 
-  const wake = () => laneWakers.forEach((wakeLane) => wakeLane());
+  function wake(lanes = LANES) {
+    for (const { channel, priority, wakeLane } of laneWakers)
+      if (lanes.some((lane) => lane.channel === channel && lane.priority === priority)) wakeLane();
+  }
 
   async function idle() {
     while (tasks.size > 0) await Promise.all(tasks);

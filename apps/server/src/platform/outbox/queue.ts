@@ -3,6 +3,8 @@ import { sql } from 'kysely';
 
 import type { Database, OutboxTable } from '../database/tables';
 
+export type Lane = Pick<OutboxTable, 'channel' | 'priority'>;
+
 type Recipient =
   | { phone: string; userId?: never; sms?: never }
   | {
@@ -33,11 +35,11 @@ export type Notice = Recipient & {
   topic?: string;
 };
 
-/** One statement for any number of notices; it reads each user's number and choices itself. */
+/** One statement for any number of notices; it reads each user's choices, and gives the lanes used. */
 export async function queueNotices(db: Database, now: Date, notices: Notice[]) {
   const numbered = notices.map((notice, position) => ({ ...notice, position }));
-  await sql`
-    insert into outbox (
+  const { rows } = await sql<Lane>`
+    with queued as (insert into outbox (
       notice_id, channel, priority, recipient, user_id, about_user_id, message, params, link,
       notice_channel, topic, sms_fallback, created_at, expires_at, next_attempt_at
     )
@@ -64,7 +66,10 @@ export async function queueNotices(db: Database, now: Date, notices: Notice[]) {
       ('sms', texted.phone, null)
     ) as way (channel, recipient, fallback)
     where way.recipient is not null
-    order by n.position, way.channel`.execute(db);
+    order by n.position, way.channel
+    returning channel, priority)
+    select distinct * from queued`.execute(db);
+  return rows;
 }
 
 /**
