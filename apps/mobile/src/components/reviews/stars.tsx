@@ -10,7 +10,7 @@ import { Tappable } from '@/components/ui/tappable';
 const COUNTS = Array.from({ length: MAX_STARS }, (_, index) => index + 1);
 
 function OneStar({ lit, size }: { lit: boolean; size: number }) {
-  return <Icon as={Star} size={size} tone={lit ? 'warning' : 'muted'} filled={lit} />;
+  return <Icon as={Star} size={size} tone={lit ? 'star' : 'muted'} filled={lit} />;
 }
 
 export function Stars({ value, size = 16 }: { value: number; size?: number }) {

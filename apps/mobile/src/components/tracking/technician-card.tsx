@@ -62,7 +62,7 @@ export function TechnicianCard({ technician, doorCode }: TechnicianCardProps) {
             {technician.businessName}
           </Text>
           <View className="flex-row items-center gap-1">
-            <Icon as={Star} size={14} tone={rating ? 'warning' : 'muted'} filled={!!rating} />
+            <Icon as={Star} size={14} tone={rating ? 'star' : 'muted'} filled={!!rating} />
             <Text variant="small" className="shrink">
               {score}
             </Text>

@@ -64,7 +64,7 @@ function Tab({ tab: { label, count = 0 }, selected, onPress }: TabProps) {
       aria-selected={selected}
       onPress={onPress}
       className={cn(
-        'grow flex-row items-center justify-center gap-1.5 border-b-2 px-3',
+        'grow flex-row items-center justify-center gap-1.5 border-b-2 px-1',
         selected ? 'border-info-ink' : 'border-transparent',
       )}
     >

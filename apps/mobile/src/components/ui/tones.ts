@@ -3,7 +3,7 @@ import type { ColorToken, Tone } from '@/lib/theme/tokens';
 export type { Tone };
 
 /** What text and icons can be coloured with. A tone means its readable ink. */
-export type Ink = Tone | 'heading' | 'body' | 'muted' | 'on-fill';
+export type Ink = Tone | 'heading' | 'body' | 'muted' | 'on-fill' | 'star';
 
 // Tailwind finds classes by reading the source, so each is written out whole.
 export const toneClasses: Record<Tone, Record<'fill' | 'wash' | 'border', string>> = {
@@ -19,6 +19,7 @@ export const inks: Record<Ink, { token: ColorToken; className: string }> = {
   body: { token: 'body', className: 'text-body' },
   muted: { token: 'muted', className: 'text-muted' },
   'on-fill': { token: 'on-fill', className: 'text-on-fill' },
+  star: { token: 'star', className: 'text-star' },
   primary: { token: 'primary-ink', className: 'text-primary-ink' },
   danger: { token: 'danger-ink', className: 'text-danger-ink' },
   success: { token: 'success-ink', className: 'text-success-ink' },

@@ -10,7 +10,7 @@ import {
 } from '@/components/common/emergency-dial-button';
 import { Screen } from '@/components/common/screen';
 import { CheckCard } from '@/components/community/check-card';
-import { HistoryRow } from '@/components/history/history-row';
+import { HistoryButton } from '@/components/history/history-button';
 import { CalmWelcome } from '@/components/home/calm-welcome';
 import { DraftCard } from '@/components/home/draft-card';
 import { NeedHelpButton } from '@/components/home/need-help-button';
@@ -26,7 +26,12 @@ export default function HomeScreen() {
   return (
     <Screen
       title={t('navigation.index')}
-      actions={<EmergencyDialButton compact />}
+      actions={
+        <>
+          <HistoryButton />
+          <EmergencyDialButton compact />
+        </>
+      }
       onRefresh={() => refreshQueries()}
       footer={<NeedHelpButton />}
     >
@@ -39,7 +44,6 @@ export default function HomeScreen() {
       {draft || requests.length > 0 ? null : <CalmWelcome />}
       <SafetyButtons />
       <HouseholdPrompt />
-      <HistoryRow />
       <EmergencyDisclaimer />
     </Screen>
   );
