@@ -108,6 +108,17 @@ test('settings, the menu and signing out, on a phone and at a desk', async ({ wo
     expect((await person.call(accountRoutes.me)).displayName).toBe('Ada King');
   });
 
+  await test.step('a home address is saved only once it is found', async () => {
+    await button(page, 'Home address').click();
+    const editor = sheet(page, 'Home address');
+    await field(editor, 'Home address').fill('12 Nowhere Road');
+    await button(editor, 'Save').click();
+    await expect(editor).toContainText('We could not find that address');
+    await field(editor, 'Home address').fill(ADDRESS);
+    await button(editor, 'Save').click();
+    await expect(editor).toBeHidden();
+  });
+
   await test.step('a chosen theme outlasts a reload', async () => {
     await page.getByRole('radio', { name: 'Dark' }).click();
     await page.reload();

@@ -56,7 +56,7 @@ export function DetailsStep({ draft }: { draft: Draft }) {
       <View onLayout={({ nativeEvent }) => setPlaceTop(nativeEvent.layout.y)}>
         <PlaceChooser details={details} onSubmit={proceed} />
       </View>
-      <Section title={t('details.title')}>
+      <Section title={t('details.title')} hint={t('details.hint')}>
         <Card className="gap-4">
           <FormTextField
             control={form.control}

@@ -61,19 +61,18 @@ function LocationWarning({ tone, title }: { tone: Tone; title: string }) {
   const problem = useSharing((sharing) => sharing.problem);
   const isOnline = useIsOnline();
   return (
-    <Banner
-      urgent
-      tone={tone}
-      icon={LocateOff}
-      title={title}
-      message={t(`reach.why.${problem ?? (isOnline ? 'no_signal' : 'offline')}`)}
-      action={
-        <>
-          <Remedy />
-          <SamplePositionButton />
-        </>
-      }
-    />
+    <>
+      {' '}
+      <Banner
+        urgent
+        tone={tone}
+        icon={LocateOff}
+        title={title}
+        message={t(`reach.why.${problem ?? (isOnline ? 'no_signal' : 'offline')}`)}
+        action={<Remedy />}
+      />
+      <SamplePositionButton />
+    </>
   );
 }
 

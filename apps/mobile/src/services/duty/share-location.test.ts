@@ -102,6 +102,7 @@ test('it says why there is no position, recovers on resume, and stops at sign-ou
     [{ position: null }, 'no_signal'],
     [{ isSwitchedOn: false }, 'switched_off'],
     [{ permission: 'denied' }, 'refused'],
+    [{ position: { ...fakeLocation.position, accuracyM: 8000 } }, 'too_rough'],
     [{}, null],
   ]) {
     Object.assign(fakeLocation, working, fault);

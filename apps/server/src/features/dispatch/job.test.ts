@@ -1,4 +1,5 @@
 import { accountRoutes } from '@repair/contract/accounts';
+import { householdRoutes } from '@repair/contract/household';
 import { offerRoutes } from '@repair/contract/offers';
 import { requestRoutes } from '@repair/contract/requests';
 import { supportRoutes } from '@repair/contract/support';
@@ -9,7 +10,7 @@ import { cancelRequest, holders, readRequest, saying, watchPushes } from '#testi
 import { POSTGRES_URL } from '#testing/postgres';
 import { openSocket } from '#testing/socket-client';
 import { useTestServer } from '#testing/test-server';
-import { north } from '#testing/world';
+import { HOME, north } from '#testing/world';
 
 const world = useTestServer();
 
@@ -55,6 +56,27 @@ test('only the requester sees a position, and only from acceptance until arrival
   }
   expect(await positionsSeenBy(own)).toEqual([north(2), north(1)]);
   expect(await Promise.all(others.map(positionsSeenBy))).toEqual([[], []]);
+});
+
+test('the technician reads no phone number or e-mail address, and the requester their own words', async () => {
+  const requester = await world.person();
+  const typed = 'Gate 4471, or call 555-0142 or ada@example.com';
+  const hidden = 'Gate 4471, or call ••• or •••';
+  const notes = (text) => ({ hazards: text, pets: text, shutoffs: text, accessNote: text });
+  const words = (text) => ({ description: text, accessDetails: text });
+  await requester.call(householdRoutes.save, {
+    body: { address: '12 Elm St', ...HOME, ...notes(typed) },
+  });
+  const { id, request, technician } = await world.job({
+    requester,
+    shareAccessNote: true,
+    ...words(typed),
+  });
+  expect(request).toMatchObject(words(typed));
+  expect(await readRequest(technician, id)).toMatchObject({
+    ...words(hidden),
+    home: notes(hidden),
+  });
 });
 
 test('after a cancellation the technician is told, and late taps and fixes change nothing', async () => {

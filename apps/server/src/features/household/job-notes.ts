@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 
 import { inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
+import { maskContacts } from '#platform/masking/mask-contacts';
 
 import type { HouseholdRow } from './tables';
 
@@ -42,6 +43,10 @@ export async function homeNotesForJob(
     .where('id', '=', householdId)
     .executeTakeFirst();
   if (!home || !isAt(home, point)) return null;
-  const { hazards, pets, shutoffs } = home;
-  return { hazards, pets, shutoffs, ...(withAccessNote && { accessNote: home.access_note }) };
+  return {
+    hazards: maskContacts(home.hazards),
+    pets: maskContacts(home.pets),
+    shutoffs: maskContacts(home.shutoffs),
+    ...(withAccessNote && { accessNote: maskContacts(home.access_note) }),
+  };
 }
