@@ -76,6 +76,7 @@ export const startCheck = (context: Context, managerId: string, id: string = ran
     for (const { user_id: userId, label } of residents) {
       work.notify({
         userId,
+        aboutUserId: managerId,
         sms: 'either',
         message: 'community:notices.check',
         params: { label },

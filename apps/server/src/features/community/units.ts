@@ -111,13 +111,14 @@ export async function editUnit(context: Context, ref: UnitRef, given: NewUnit) {
   });
 }
 
-async function vacate(work: Work, { id, label }: UnitRow) {
+async function vacate(work: Work, { id, label }: UnitRow, organisation: OrganisationRow) {
   const userId = await residentOf(work, id);
   if (!userId) return;
   await leaveUnit(work, userId);
   // Otherwise they would go on believing that their manager sees a call for help.
   work.notify({
     userId,
+    aboutUserId: organisation.manager_id,
     message: 'community:notices.removed',
     params: { label },
     link: '/network',
@@ -130,8 +131,8 @@ export const removeUnit = (context: Context, ref: UnitRef) =>
   changeUnit(
     context,
     ref,
-    async (work, unit) => {
-      await vacate(work, unit);
+    async (work, unit, organisation) => {
+      await vacate(work, unit, organisation);
       await work.db.deleteFrom('units').where('id', '=', unit.id).execute();
     },
     { evenOverLimit: true },
