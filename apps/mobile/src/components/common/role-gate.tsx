@@ -11,7 +11,7 @@ import { Screen } from './screen';
 import { EmptyState } from './states';
 
 interface RoleGateProps {
-  only: Extract<Role, 'technician' | 'support'>;
+  only: Exclude<Role, 'requester'>;
 }
 
 /** Gives everyone else a plain refusal. The server checks the role too. */
