@@ -26,7 +26,7 @@ import type { Context } from '#platform/context';
 import type { Storage } from '#platform/database/open';
 import { createSweeps } from '#platform/deadlines';
 import { createHttp } from '#platform/http/create-http';
-import { createRouter } from '#platform/http/routes';
+import { type Call, createRouter } from '#platform/http/routes';
 import { serveWebApp } from '#platform/http/web-app';
 import { claimDataFor, loadSecret } from '#platform/installation';
 import { forgetLapsedWindows } from '#platform/limits';
@@ -105,13 +105,17 @@ export async function startServer(options: ServerOptions) {
 
   const addRoute = createRouter(http, context, authenticate);
   const routes: Route[] = [];
+  const preludes = new Map<Route, (call: never) => Promise<void>>();
   const registry: Registry = {
     context,
     outbox,
     routes,
     route(route, handle) {
       routes.push(route);
-      addRoute(route, handle);
+      addRoute(route, (call) => {
+        const prelude = preludes.get(route);
+        return prelude ? prelude(call as never).then(() => handle(call)) : handle(call);
+      });
     },
     sweep: sweeps.add,
     onFrame: sockets.onFrame,
@@ -130,6 +134,10 @@ export async function startServer(options: ServerOptions) {
   return {
     ...registry,
     url,
+    /** Runs `prelude` ahead of a route's handler, once the caller and the input are checked. */
+    before<R extends Route>(route: R, prelude: (call: Call<R>) => Promise<void>) {
+      preludes.set(route, prelude);
+    },
     startTimers() {
       sweeps.start();
       outbox.start();

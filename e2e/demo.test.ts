@@ -1,0 +1,31 @@
+import { button, expect, expectAccessible, field, sheet, snap, test, visibleText } from './support';
+import { beginRequest, continueToReview, headline, sendRequest } from './support/requesting';
+
+test.use({ serverOptions: { empty: false } });
+
+test('with no position, a newcomer is matched at once in the sample town, and works there', async ({
+  world,
+  open,
+}) => {
+  const page = await open(null, '/', { at: null });
+  await button(page, 'Try as requester').click();
+  await beginRequest(page);
+  await button(page, '12 Sample Street, Sampleton').click();
+  await expect(field(page, 'Address')).toHaveValue('12 Sample Street, Sampleton');
+  await snap(page, 'demo-address');
+  await continueToReview(page);
+  await sendRequest(page);
+  await expect(headline(page)).toHaveText(/took your job|is on the way/);
+  expect(JSON.stringify(await world.sent())).not.toContain('Support is finding');
+  await page.close();
+
+  const van = await open(null, '/', { at: null });
+  await button(van, 'Try as technician').click();
+  await van.getByRole('switch').click();
+  await button(sheet(van), 'Agree').click();
+  await button(van, 'place me in Sampleton').waitFor();
+  await expectAccessible(van, 'demo-no-position');
+  await button(van, 'place me in Sampleton').click();
+  await button(van, 'Accept').click();
+  await expect(visibleText(van, 'A pipe has burst under the kitchen sink')).toBeVisible();
+});
