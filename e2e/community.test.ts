@@ -114,7 +114,7 @@ test('a manager subscribes, invites a household, runs a safety check and sends a
   await technician.accept();
   expect((await technician.work()).job).toMatchObject({ accessDetails: 'Flat 2B' });
   await back(page);
-  await expect(button(page, /^Burst pipe.*By you/s)).toBeVisible();
+  await expect(button(page, /^Burst pipe.*Raised by you/s)).toBeVisible();
   await expectAccessible(page, 'unit');
   await back(page);
   await button(page, 'End check').click();

@@ -35,13 +35,22 @@ function UnitList({ dashboard: { subscription, check, units } }: { dashboard: Da
         <View className={readOnly || check ? 'gap-4 pb-4' : undefined}>
           <ReadOnlyBanner
             subscription={subscription}
-            action={<Button label={t('plan.manage')} variant="outline" onPress={openPlan} />}
+            action={
+              <Button
+                label={t('plan.manage')}
+                variant="outline"
+                className="basis-full"
+                onPress={openPlan}
+              />
+            }
           />
           {check ? <CheckSummary check={check} readOnly={readOnly} /> : null}
         </View>
       }
       ListEmptyComponent={
-        <EmptyState icon={Building} title={t('empty.title')} message={t('empty.message')} />
+        <View className="pt-24">
+          <EmptyState icon={Building} title={t('empty.title')} message={t('empty.message')} />
+        </View>
       }
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{ padding: 16 }}

@@ -15,7 +15,6 @@ import { Button } from '@/components/ui/button';
 import { Section } from '@/components/ui/card';
 import { OptionCard, OptionGroup } from '@/components/ui/option-card';
 import { Text } from '@/components/ui/text';
-import { showToast } from '@/lib/toast';
 import { useUser } from '@/stores/session';
 
 import { CurrentPlan, DemoStore } from './current-plan';
@@ -27,9 +26,7 @@ function usePurchase() {
   const { t } = useTranslation('community');
   const [buy, restore] = [useBuyPlan(), useRestorePlan()];
   const onSuccess = (subscription: PlanOverview['subscription']) => {
-    if (subscription?.status !== 'active') return;
-    showToast({ title: t('plan.started', { limit: subscription.unitLimit }) });
-    router.dismissTo('/community');
+    if (subscription?.status === 'active') router.dismissTo('/community');
   };
   const { error, data } = buy.submittedAt > restore.submittedAt ? buy : restore;
   const stillLapsed = data && data.status !== 'active' ? t('plan.still_lapsed') : undefined;

@@ -12,7 +12,6 @@ import { categoryIcons } from '@/components/common/category-icons';
 import { Screen } from '@/components/common/screen';
 import { goBack } from '@/components/common/screen-header';
 import { EmptyState, QueryView } from '@/components/common/states';
-import { RequestStatusPill } from '@/components/requests/status-pill';
 import { Button } from '@/components/ui/button';
 import { RowGroup, Section } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -29,7 +28,7 @@ import { UnitSheet } from './unit-sheet';
 const DASHBOARD = '/community';
 
 function OpenRequests({ requests }: { requests: Unit['openRequests'] }) {
-  const { t } = useTranslation(['community', 'categories']);
+  const { t } = useTranslation(['community', 'categories', 'requests']);
   return (
     <Section title={t('unit.requests')}>
       <RowGroup>
@@ -40,9 +39,9 @@ function OpenRequests({ requests }: { requests: Unit['openRequests'] }) {
             icon={categoryIcons[category]}
             label={t(`categories:${category}`)}
             hint={t(raisedByManager ? 'unit.raised_by_you' : 'unit.raised_by_resident', {
+              status: t(`requests:status.${status}`),
               when: formatWhen(createdAt),
             })}
-            trailing={<RequestStatusPill status={status} />}
             onPress={raisedByManager ? () => router.push(`/requests/${id}`) : undefined}
           />
         ))}

@@ -30,8 +30,10 @@ export function UnitSheet({ unit, nextTo, onClose }: UnitSheetProps) {
     const pin = isSameBuilding && known.place?.precision === 'address' ? known.place : null;
     const { label, place } = await saveUnit.mutateAsync({ id, ...fields, ...pin });
     onClose();
+    // A new unit may land far down the list.
+    if (unit) return;
     showToast({
-      title: t('form.saved', { label }),
+      title: t('form.added', { label }),
       ...(!place && { tone: 'warning', message: t('unit.place.none.message') }),
     });
   });

@@ -12,17 +12,12 @@ import { found, Refusal } from '#platform/errors';
 import { type Budget, spend } from '#platform/limits';
 import { transact } from '#platform/work';
 
+import { tellManager } from './calls-for-help';
 import { refreshManager, refreshResidents, stopAsking } from './notices';
 import { checkUnderWay } from './safety-checks';
-import { replyTo, unitsWithResidents } from './safety-status';
+import { replyTo, unitsWithManagers, wasTold } from './safety-status';
 
 const GUESSES: Budget = { name: 'unit invites', limit: 30, windowSeconds: HOUR };
-
-const unitsWithManagers = (context: Context) =>
-  unitsWithResidents(context)
-    .innerJoin('organisations', 'organisations.id', 'org_id')
-    .innerJoin('users as manager', 'manager.id', 'manager_id')
-    .select(['manager_id', 'display_name']);
 
 const homeOf = (context: Context, userId: string) =>
   unitsWithManagers(context).where('residents.user_id', '=', userId).executeTakeFirst();
@@ -102,25 +97,12 @@ export const answerCheck = (context: Context, userId: string, given: NewAlert) =
     const checkId = (await checkUnderWay(work, home.org_id))?.id ?? null;
     await work.db
       .updateTable('residents')
-      .set({ answered_check_id: checkId, answered_at: work.now })
+      .set({ answered_check_id: checkId, told_at: work.now })
       .where('user_id', '=', userId)
       .execute();
     await stopAsking(work, [userId]);
     refreshManager(work, home.manager_id);
 
-    const isRepeat =
-      recorded instanceof Refusal &&
-      home.status === given.status &&
-      home.answered_check_id === checkId;
-    if (given.status === 'safe' || isRepeat) return;
-    work.notify({
-      userId: home.manager_id,
-      aboutUserId: userId,
-      sms: 'either',
-      message: 'community:notices.help_needed',
-      params: { label: home.label },
-      link: '/community',
-      channel: 'alerts',
-      priority: 'urgent',
-    });
+    const isRepeat = recorded instanceof Refusal && home.status === given.status && wasTold(home);
+    if (given.status === 'help_needed' && !isRepeat) tellManager(work, userId, home);
   });

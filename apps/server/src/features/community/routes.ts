@@ -4,6 +4,7 @@ import type { Caller } from '#platform/context';
 import type { Feature } from '#platform/registry';
 import { transact } from '#platform/work';
 
+import { passOnCallsForHelp } from './calls-for-help';
 import { readDashboard } from './dashboard';
 import { leaveUnit } from './forget';
 import { buyPlan, readPlan, restorePlan } from './plans';
@@ -54,7 +55,8 @@ const managing: Feature = ({ context, route }) => {
   route(communityRoutes.endCheck, ({ caller, params }) => endCheck(context, caller.id, params.id));
 };
 
-const residing: Feature = ({ context, route }) => {
+const residing: Feature = ({ context, route, sweep }) => {
+  sweep(passOnCallsForHelp);
   const residencyOf = async ({ id }: Caller) => ({ residency: await readResidency(context, id) });
 
   route(residentRoutes.get, ({ caller }) => residencyOf(caller));

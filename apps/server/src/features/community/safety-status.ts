@@ -18,23 +18,33 @@ export const unitsWithResidents = ({ db }: Context) =>
     .select([
       'joined_at',
       'answered_check_id',
-      'answered_at',
+      'told_at',
       'alert.status',
       'alert.created_at as alerted_at',
     ]);
 
+export const unitsWithManagers = (context: Context) =>
+  unitsWithResidents(context)
+    .innerJoin('organisations', 'organisations.id', 'org_id')
+    .innerJoin('users as manager', 'manager.id', 'manager_id')
+    .select(['manager_id', 'display_name']);
+
 interface Standing {
   joined_at: Date | null;
   answered_check_id: string | null;
-  answered_at: Date | null;
+  told_at: Date | null;
   status: AlertStatus | null;
   alerted_at: Date | null;
 }
 
+export const wasTold = ({ told_at, alerted_at }: Standing) =>
+  told_at !== null && alerted_at !== null && told_at >= alerted_at;
+
 /** An alert from before they joined is theirs alone, unless an answer has since repeated it. */
-export function lastWordOf({ status, alerted_at, answered_at, joined_at }: Standing) {
+export function lastWordOf(standing: Standing) {
+  const { status, alerted_at, told_at, joined_at } = standing;
   if (!status || !alerted_at || !joined_at) return null;
-  if (answered_at && answered_at >= alerted_at) return { status, at: answered_at };
+  if (told_at && wasTold(standing)) return { status, at: told_at };
   return alerted_at > joined_at ? { status, at: alerted_at } : null;
 }
 

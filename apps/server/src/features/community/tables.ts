@@ -51,7 +51,8 @@ declare module '#platform/database/tables' {
       /** The unit's place as they accepted it, so that moving the unit reveals nothing new. */
       place: NullableJson<Place>;
       answered_check_id: string | null;
-      answered_at: Date | null;
+      /** The time of their latest answer, or call for help, that the manager was given. */
+      told_at: Date | null;
     };
   }
 }

@@ -205,6 +205,22 @@ test('help, safe and help again within a minute ends as help', async () => {
   expect(await textsTo(mona.id)).toHaveLength(2);
 });
 
+test('the manager hears once of an ordinary call for help, unless it came before joining', async () => {
+  const [mona, ada] = [await manager(world), await world.person()];
+  await addContact(ada, 'Mum', world.newPhone());
+  const callForHelp = () => ada.call(alertRoutes.send, { body: { status: 'help_needed' } });
+  await callForHelp();
+  await mona.moveIn(await mona.addUnit(), ada);
+  await world.advance(60);
+  expect(await textsTo(mona.id)).toEqual([]);
+
+  await callForHelp();
+  await world.advance(2);
+  await answer(ada, 'help_needed');
+  await world.advance(2);
+  expect(await textsTo(mona.id)).toEqual([expect.stringContaining('Flat 1')]);
+});
+
 test('deleting an account ends a residency, or a whole organisation, at once', async () => {
   const mona = await manager(world);
   const [ada, ben] = await Promise.all((await mona.addUnits(2)).map((unit) => mona.moveIn(unit)));

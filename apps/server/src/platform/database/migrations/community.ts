@@ -52,8 +52,11 @@ export const community = /* sql */ `
     joined_at timestamptz not null,
     place jsonb,
     answered_check_id uuid,
-    answered_at timestamptz
+    told_at timestamptz
   );
+
+  create index safety_alerts_open_calls on safety_alerts (created_at)
+    where is_latest and status = 'help_needed';
 
   alter table requests add foreign key (unit_id) references units on delete set null;
   create index requests_unit on requests (unit_id) where unit_id is not null;
