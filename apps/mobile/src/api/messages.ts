@@ -1,6 +1,7 @@
-import { chatRoutes, type Message } from '@repair/contract/chat';
+import { chatErrors, chatRoutes, type Message } from '@repair/contract/chat';
 import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
+import { ApiError } from '@/api/api-error';
 import { call } from '@/api/client';
 import { queryClient, refreshQueries } from '@/api/query-client';
 
@@ -54,6 +55,13 @@ async function catchUp(threadId: string, known: Conversation, signal: AbortSigna
   return { ...current, messages: merge(missed, current.messages), complete };
 }
 
+/** What was on screen has been erased, along with the other person's account. */
+function reloadIfErased(threadId: string, error: unknown, signal: AbortSignal) {
+  if (!(error instanceof ApiError) || error.code !== chatErrors.unknown_message.code) throw error;
+  amend(threadId, () => ({ messages: [], complete: undefined }));
+  return loadLatest(threadId, signal);
+}
+
 const hasOldLinks = ({ loadedAt, messages }: Conversation) =>
   Date.now() - loadedAt > LINK_LIFE_MS && messages.some(({ photoUrl }) => photoUrl);
 
@@ -63,7 +71,7 @@ const conversationQuery = (threadId: string) =>
     queryFn({ signal }) {
       const known = cached(threadId);
       return known?.complete && !hasOldLinks(known)
-        ? catchUp(threadId, known, signal)
+        ? catchUp(threadId, known, signal).catch((error) => reloadIfErased(threadId, error, signal))
         : loadLatest(threadId, signal);
     },
     // Sharing by index would copy every message when earlier ones are put in front.

@@ -1,6 +1,8 @@
 import { accountRoutes } from '@repair/contract/accounts';
+import { chatRoutes } from '@repair/contract/chat';
+import { deletionRoutes } from '@repair/contract/deletion';
 import { PHONE_RETURN_URL } from '@repair/contract/provider-sign-in';
-import { currentPath, openApp, setUpServer, socketReady } from '@testing/app';
+import { currentPath, network, openApp, setUpServer, socketReady } from '@testing/app';
 import { fakeCrashlytics } from '@testing/fakes/@react-native-firebase/crashlytics';
 import { fakeBuild } from '@testing/fakes/expo-constants';
 import { fakeBrowser } from '@testing/fakes/expo-web-browser';
@@ -92,4 +94,20 @@ test('deleting the account leaves nothing of it on the phone', async () => {
   expect(screen.queryByText(/You were signed out/)).toBeNull();
   expect(onDisk()).not.toMatch(new RegExp(`Key under the mat|${person.id}`));
   expect(await person.outcome(accountRoutes.me)).toBe('401 signed_out');
+});
+
+test('an open chat empties once the other person is erased', async () => {
+  const { id, requester, technician } = await world.job();
+  await technician.call(chatRoutes.send, { params: { id }, body: { body: 'Tom here' } });
+  openApp({ as: requester, at: `/threads/${id}` });
+  await socketReady();
+  await screen.findByText('Tom here');
+
+  network.cut();
+  await technician.call(deletionRoutes.deleteMe);
+  await world.advance(600);
+  network.restore();
+
+  await waitFor(() => expect(screen.queryByText('Tom here')).toBeNull());
+  expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });
