@@ -37,7 +37,7 @@ test("an alert's position goes after 30 days, and the alert stays", async () => 
   expect((await readAlert(ada, alert)).place.point).toEqual(HOME);
   await world.advance(DAY);
   expect(await readAlert(ada, alert)).toMatchObject({ note: 'All well', place: null });
-  expect(await placesHolding(world, ['42.367'])).toEqual([]);
+  expect(await placesHolding(world, [HOME.lat])).toEqual([]);
 });
 
 test('each scan of a QR code goes after 90 days', async () => {

@@ -1,6 +1,7 @@
 import { providerSignInRoutes } from '@repair/contract/provider-sign-in';
 
 import { textablePhone } from '#features/accounts/textable-phone';
+import { clientAddressOf } from '#platform/http/client-address';
 import type { Feature } from '#platform/registry';
 
 import { issueNonce, redeemIdToken } from './id-tokens';
@@ -14,7 +15,7 @@ export const providerSignIn: Feature = ({ context, route }) => {
 
   route(providerSignInRoutes.start, async ({ request }) => {
     const { clientId, authorizationEndpoint, tokenEndpoint } = await findIssuer();
-    const nonce = await issueNonce(context, request.ip);
+    const nonce = await issueNonce(context, clientAddressOf(request));
     return { clientId, authorizationEndpoint, tokenEndpoint, nonce };
   });
 
@@ -26,7 +27,7 @@ export const providerSignIn: Feature = ({ context, route }) => {
     linkIdentity(context, {
       ...body,
       phone: textablePhone(context, body.phone),
-      clientAddress: request.ip,
+      clientAddress: clientAddressOf(request),
     }),
   );
 };
