@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 
 import { recountRating } from '#features/reviews/rating';
+import { translate } from '#platform/texts';
 import type { Work } from '#platform/work';
 
 const among = (ids: string[]) => sql<string>`any(${ids})`;
@@ -15,7 +16,8 @@ async function anonymiseOwnRequests({ db }: Work, userId: string) {
     .updateTable('requests')
     .set({
       description: '',
-      address: '',
+      address: translate('deletion:erased.address'),
+      precision: 'address',
       access_details: '',
       lat: 0,
       lng: 0,

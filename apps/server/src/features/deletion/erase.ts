@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import { lockSender } from '#features/alerts/basics';
 import { addSeconds, HOUR } from '#platform/clock';
 import { handleDueRows, type Sweep, SWEEP_BATCH } from '#platform/deadlines';
+import { translate } from '#platform/texts';
 import type { Work } from '#platform/work';
 
 import { anonymiseJobs } from './anonymise-jobs';
@@ -44,7 +45,7 @@ async function eraseProfile(work: Work, userId: string) {
     .execute();
   await db
     .updateTable('users')
-    .set({ display_name: '', address: '' })
+    .set({ display_name: translate('deletion:erased.name'), address: '' })
     .where('id', '=', userId)
     .execute();
 }

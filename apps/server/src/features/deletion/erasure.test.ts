@@ -151,6 +151,7 @@ test('nothing is left of a technician', async () => {
   await expectJobStillOpens(job.requester, job.id);
   const request = await job.requester.call(requestRoutes.get, on(job.id));
   expect(request).toMatchObject({ description: 'A leak under the sink', ...HOME });
+  expect(request.technician.name).toBe('Deleted account');
   expect((await job.requester.fetch(request.photos[0].url)).status).toBe(200);
   expect(mediaFiles(world)).toHaveLength(1);
 });

@@ -21,7 +21,7 @@ export async function leaveOtherNetworks(work: Work, user: UserRow) {
       delete from network_contacts where contact_user_id = ${user.id} or phone = ${user.phone}
       returning id, owner_id
     ), relabelled as (
-      update alert_recipients set label = ${translate('deletion:former_contact')}
+      update alert_recipients set label = ${translate('deletion:erased.contact')}
       where contact_id in (select id from entries)
     )
     select owner_id from entries`.execute(work.db);
