@@ -1,4 +1,5 @@
 import { ERASED_WITHIN_DAYS } from '@repair/contract/deletion';
+import { sql } from 'kysely';
 
 import { endSessions } from '#features/accounts/sessions';
 import type { UserRow } from '#features/accounts/tables';
@@ -61,6 +62,8 @@ export async function withdrawUser(work: Work, user: UserRow) {
 }
 
 export async function closeAccount(work: Work, userId: string) {
+  // One at a time: two people in each other's networks would each wait for the other's lock.
+  await sql`select pg_advisory_xact_lock(hashtext('close account'))`.execute(work.db);
   const user = await lockSender(work, userId);
   if (user.deletion_requested_at) return;
   await withdrawUser(work, user);
