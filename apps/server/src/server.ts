@@ -20,12 +20,15 @@ import { preferences } from '#features/preferences/routes';
 import { providerSignIn } from '#features/provider-sign-in/routes';
 import { reviews } from '#features/reviews/routes';
 import { service } from '#features/service/routes';
+import { supportItems } from '#features/support-items/routes';
 import { technicians } from '#features/technicians/routes';
 import type { Clock } from '#platform/clock';
 import type { Context } from '#platform/context';
 import type { Storage } from '#platform/database/open';
 import { createSweeps } from '#platform/deadlines';
 import { createHttp } from '#platform/http/create-http';
+import { drain } from '#platform/http/drain';
+import { logCalls } from '#platform/http/log-calls';
 import { type Call, createRouter } from '#platform/http/routes';
 import { serveWebApp } from '#platform/http/web-app';
 import { claimDataFor, loadSecret } from '#platform/installation';
@@ -44,6 +47,7 @@ const FEATURES: Feature[] = [
   accounts,
   providerSignIn,
   places,
+  supportItems,
   technicians,
   household,
   dispatch,
@@ -100,6 +104,7 @@ export async function startServer(options: ServerOptions) {
   const authenticate = createAuthenticator(context);
   const sockets = createSockets(context, authenticate);
   const http = await createHttp(context);
+  logCalls(http, log);
   http.get(SOCKET_PATH, { websocket: true }, sockets.accept);
   if (options.webRoot) await serveWebApp(http, options.webRoot);
 
@@ -148,7 +153,7 @@ export async function startServer(options: ServerOptions) {
     /** Finishes the calls and sends under way, and takes no more. */
     async close() {
       clearInterval(upkeep);
-      await http.close();
+      await drain(http);
       await sweeps.stop();
       await outbox.stop();
       await bus.close();
