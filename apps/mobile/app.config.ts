@@ -2,24 +2,41 @@ import { dirname, join } from 'node:path';
 
 import type { ExpoConfig } from 'expo/config';
 
+import { buildSettings } from './build-settings';
 import { firebaseFiles } from './firebase-files';
 import { version } from './package.json';
 import palette from './src/lib/theme/palette.json';
 
-const APP_ID = process.env.APP_ID ?? 'org.repairdispatch.app';
-/** Where a phone finds the server. The web build talks to the server that sent it. */
-const SERVER_URL = process.env.SERVER_URL;
+const NAME = 'Repair Dispatch';
+const { APP_ENV, APP_ID, SERVER_URL, BUILD_NUMBER, GOOGLE_MAPS_ANDROID_KEY, GOOGLE_MAPS_IOS_KEY } =
+  buildSettings;
+const isProduction = APP_ENV === 'production';
+/** Each environment installs beside the others. */
+const appId = isProduction ? APP_ID : `${APP_ID}.${APP_ENV}`;
+const pushMode = APP_ENV === 'development' ? 'development' : 'production';
 /** Set for the web export only: on a phone it would prefix every deep link. */
 const WEB_BASE_URL = process.env.WEB_BASE_URL;
-const GOOGLE_MAPS_ANDROID_KEY = process.env.GOOGLE_MAPS_ANDROID_KEY;
-const GOOGLE_MAPS_IOS_KEY = process.env.GOOGLE_MAPS_IOS_KEY;
+
+/** Libraries ask for these, for features that the app does not use. */
+const UNUSED_PERMISSIONS = [
+  'READ_EXTERNAL_STORAGE',
+  'WRITE_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'SCHEDULE_EXACT_ALARM',
+  'USE_FULL_SCREEN_INTENT',
+  'FOREGROUND_SERVICE_DATA_SYNC',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+];
 
 const locationPurpose =
   'Your location tells a technician where to come, and goes with the safety alerts you send. ' +
   'If you are a technician on duty, it finds you nearby jobs and shows the customer your approach, ' +
   'also when the app is closed.';
-const cameraPermission = 'Take photos of the damage for your technician or for support.';
-const photosPermission = 'Choose photos of the damage for your technician or for support.';
+const cameraPermission =
+  'Take photos of the damage, or to send in a chat with a technician or support.';
+const photosPermission =
+  'Choose photos of the damage, or to send in a chat with a technician or support.';
 
 const notifeeLibraries = join(
   dirname(require.resolve('@notifee/react-native/package.json')),
@@ -33,23 +50,25 @@ const firebasePlugins: ExpoConfig['plugins'] = [
 ];
 
 const config: ExpoConfig = {
-  name: 'Repair Dispatch',
+  name: isProduction ? NAME : `${NAME} (${APP_ENV})`,
   slug: 'repair-dispatch',
   scheme: 'repairdispatch',
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
-    bundleIdentifier: APP_ID,
+    bundleIdentifier: appId,
+    buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
     googleServicesFile: firebaseFiles?.ios,
     entitlements: {
-      'aps-environment': 'production',
+      'aps-environment': pushMode,
       'com.apple.developer.usernotifications.time-sensitive': true,
     },
   },
   android: {
-    package: APP_ID,
+    package: appId,
+    versionCode: BUILD_NUMBER,
     googleServicesFile: firebaseFiles?.android,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -60,14 +79,9 @@ const config: ExpoConfig = {
     // The cache holds household and medical notes.
     allowBackup: false,
     permissions: ['android.permission.POST_NOTIFICATIONS'],
-    // The system's pickers need no access to storage.
-    blockedPermissions: [
-      'android.permission.READ_EXTERNAL_STORAGE',
-      'android.permission.WRITE_EXTERNAL_STORAGE',
-      'android.permission.SYSTEM_ALERT_WINDOW',
-    ],
+    blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
-  web: { output: 'single', favicon: './assets/favicon.png' },
+  web: { name: NAME, output: 'single', favicon: './assets/favicon.png' },
   experiments: { baseUrl: WEB_BASE_URL },
   extra: {
     serverUrl: SERVER_URL,
@@ -100,7 +114,7 @@ const config: ExpoConfig = {
     ['expo-image-picker', { cameraPermission, photosPermission, microphonePermission: false }],
     [
       'expo-notifications',
-      { icon: './assets/notification-icon.png', color: palette.light.danger, mode: 'production' },
+      { icon: './assets/notification-icon.png', color: palette.light.danger, mode: pushMode },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-localization',
@@ -119,7 +133,7 @@ const config: ExpoConfig = {
         android: {
           extraMavenRepos: [notifeeLibraries],
           extraProguardRules: '-keep class expo.modules.location.** { *; }',
-          usesCleartextTraffic: SERVER_URL?.startsWith('http:') ?? false,
+          usesCleartextTraffic: !SERVER_URL?.startsWith('https:'),
         },
         ios: firebaseFiles && {
           useFrameworks: 'static',
