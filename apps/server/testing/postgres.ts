@@ -5,7 +5,7 @@ import pg from 'pg';
 /** A PostgreSQL on which tests may create databases. Without it, they use the embedded one. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL;
 
-async function administer(statement) {
+export async function administer(statement) {
   const client = new pg.Client(POSTGRES_URL);
   await client.connect();
   await client.query(statement).finally(() => client.end());
