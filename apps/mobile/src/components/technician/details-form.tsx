@@ -6,15 +6,14 @@ import { useTranslation } from 'react-i18next';
 import { useService } from '@/api/service';
 import { useSaveTechnician } from '@/api/technician';
 import { Banner } from '@/components/common/banner';
+import { LeaveGuard } from '@/components/common/leave-guard';
 import { Screen } from '@/components/common/screen';
 import { goBack } from '@/components/common/screen-header';
 import { Button } from '@/components/ui/button';
 import { Card, Section } from '@/components/ui/card';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DateField } from '@/components/ui/date-field';
 import { FieldError } from '@/components/ui/field-error';
 import { FormTextField } from '@/components/ui/form-fields';
-import { useLeaveGuard } from '@/hooks/use-leave-guard';
 import { useZodForm } from '@/hooks/use-zod-form';
 import { formatDistance, locale } from '@/lib/format';
 import { showToast } from '@/lib/toast';
@@ -37,7 +36,6 @@ export function DetailsForm({ technician }: { technician: Technician | null }) {
   const { isDirty, errors } = useFormState({ control });
   const radiusKm = readRadius(useWatch({ control, name: 'radiusKm' }));
   const isSaved = saveTechnician.isSuccess;
-  const guard = useLeaveGuard(isDirty && !isSaved);
   const hasErrors = Object.keys(errors).length > 0;
   const save = form.submit(saveTechnician.mutateAsync);
 
@@ -129,15 +127,7 @@ export function DetailsForm({ technician }: { technician: Technician | null }) {
           ))}
         </Card>
       </Section>
-      <ConfirmSheet
-        open={guard.asking}
-        tone="danger"
-        title={t('form.discard.title')}
-        confirmLabel={t('form.discard.confirm')}
-        cancelLabel={t('form.discard.keep')}
-        onConfirm={guard.leave}
-        onClose={guard.stay}
-      />
+      <LeaveGuard unsaved={isDirty && !isSaved} />
     </Screen>
   );
 }
