@@ -20,9 +20,10 @@ const ALWAYS_KEPT = ['kysely_migration', 'kysely_migration_lock', 'categories'];
 /**
  * Gives each test in a file an empty demo server whose clock stands still until `world.advance`.
  * The result is a world (see world.ts) with the server's `context`, `db` and `restart(options)`.
+ * With `shared`, the file's tests have one server between them.
  * A test fails if the server logs an error, unless it empties `world.errors`.
  */
-export function useTestServer({ keepTables = [], ...defaults } = {}) {
+export function useTestServer({ keepTables = [], shared = false, ...defaults } = {}) {
   const world = { errors: [] };
   const log = pino({ level: 'error' }, { write: (line) => world.errors.push(JSON.parse(line)) });
   const dataDir = scratchDir();
@@ -76,7 +77,7 @@ export function useTestServer({ keepTables = [], ...defaults } = {}) {
         );
     storage = await connect(engine, log);
   });
-  beforeEach(() => restart());
+  (shared ? beforeAll : beforeEach)(() => restart());
   afterEach(() => expect(world.errors.splice(0)).toEqual([]));
   afterAll(async () => {
     await server?.close();
