@@ -1,6 +1,6 @@
 import type { Point } from '@repair/contract/geo';
 import { isTravelling, type RequestStatus } from '@repair/contract/request-status';
-import { type Fix, technicianErrors } from '@repair/contract/technicians';
+import { type Fix, MAX_FIX_ACCURACY_M, technicianErrors } from '@repair/contract/technicians';
 import { sql } from 'kysely';
 
 import { estimateEta } from '#features/places/eta';
@@ -11,8 +11,6 @@ import type { Context } from '#platform/context';
 import { Refusal } from '#platform/errors';
 
 import { ON_JOB } from './rows';
-
-const MAX_ACCURACY_M = 5000;
 
 interface TimedFix extends Point {
   id: string;
@@ -84,7 +82,8 @@ export function createTracker(context: Context) {
   const store = createBatcher((fixes: TimedFix[]) => storeFixes(context, fixes));
 
   return async function reportFix(id: string, fix: Fix) {
-    if ((fix.accuracyM ?? 0) > MAX_ACCURACY_M) throw new Refusal(technicianErrors.fix_too_vague);
+    if ((fix.accuracyM ?? 0) > MAX_FIX_ACCURACY_M)
+      throw new Refusal(technicianErrors.fix_too_vague);
     const atMs = context.clock.now().getTime() - Math.round(fix.ageMs ?? 0);
     const { stored, available, job } = withDetails(
       await store({ id, lat: fix.lat, lng: fix.lng, atMs }),
