@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { chatRoutes } from '@repair/contract/chat';
+import { PAGE_SIZE } from '@repair/contract/fields';
 import { requestRoutes } from '@repair/contract/requests';
 import { expect, test } from 'vitest';
 
@@ -183,4 +184,52 @@ test.runIf(POSTGRES_URL)('following by `since` misses nothing while both sides w
   await written;
   await follow();
   expect(seen.map(({ position }) => position)).toEqual(sends.map((_, index) => index + 1));
+});
+
+test('threads are listed by their latest activity, each once, across pages', async () => {
+  const requester = await world.person();
+  const { id } = await world.submit(requester, { category: 'lockout' });
+  const row = await world.db
+    .selectFrom('requests')
+    .selectAll()
+    .where('id', '=', id)
+    .executeTakeFirst();
+  const older = Array.from({ length: PAGE_SIZE + 4 }, (_, index) => ({
+    ...row,
+    id: randomUUID(),
+    status: 'paid',
+    created_at: new Date(row.created_at - (index + 1) * 1000),
+  }));
+  await world.db.insertInto('requests').values(older).execute();
+  const ids = [id, ...older.map(({ id }) => id)];
+  await world.advance(1);
+  const revived = [ids.at(-1), ids.at(-2), ids[3]];
+  for (const id of revived.toReversed()) {
+    await say(requester, id, 'Any news?');
+    await world.advance(1);
+  }
+
+  const first = await requester.call(chatRoutes.threads);
+  const second = await requester.call(chatRoutes.threads, { query: { cursor: first.nextCursor } });
+
+  const [support, ...jobs] = [...first.items, ...second.items];
+  expect(support.kind).toBe('support');
+  expect(jobs.map(({ id }) => id)).toEqual([...new Set([...revived, ...ids])]);
+  expect(second.nextCursor).toBeUndefined();
+});
+
+test('a job just accepted is listed above newer ones that are done', async () => {
+  const waiting = await world.submit(await world.person(), { category: 'tree_fall' });
+  await world.advance(1);
+  const { id: done, technician } = await world.job({ status: 'completed' });
+  await say(technician, done, 'All fixed.');
+  await world.db
+    .updateTable('technicians')
+    .set({ categories: ['tree_fall'] })
+    .where('user_id', '=', technician.id)
+    .execute();
+  await world.advance(5);
+  await technician.accept();
+
+  expect((await threads(technician)).slice(1).map(({ id }) => id)).toEqual([waiting.id, done]);
 });

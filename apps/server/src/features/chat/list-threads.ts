@@ -4,6 +4,7 @@ import type { Category } from '@repair/contract/categories';
 import type { Thread } from '@repair/contract/chat';
 import { type RawBuilder, sql } from 'kysely';
 
+import { ON_JOB } from '#features/dispatch/rows';
 import type { Context } from '#platform/context';
 import { found } from '#platform/errors';
 import { maskContacts } from '#platform/masking/mask-contacts';
@@ -21,14 +22,45 @@ interface ThreadRow extends Pick<Thread, 'id' | 'kind' | 'name' | 'closed' | 'un
 /** Later than any message, which keeps a person's own support thread at the top. */
 const PINNED = sql`'2999-01-01'::timestamptz`;
 
+type Cursor = ReturnType<typeof readCursor>;
+
+const isAfter = (cursor: Cursor, time: string, id: string) =>
+  cursor ? sql`(${sql.ref(time)}, ${sql.ref(id)}) < (${cursor.at}, ${cursor.id})` : sql`true`;
+
 const jobThreads = (readerId: string, filter: RawBuilder<unknown>) => sql`
   select r.id, 'job' as kind, r.category, r.status = 'cancelled' as closed,
     case when r.requester_id = ${readerId} then r.technician_id else r.requester_id end as other_id,
     case when r.requester_id <> ${readerId} then r.accepted_at end as accepted_at,
     r.requester_id = ${readerId} as reads_all, 0 as answered,
-    greatest(r.created_at, r.accepted_at, t.last_message_at) as active_at
-  from requests r left join threads t on t.id = r.id
-  where ${filter}`;
+    greatest(
+      r.created_at,
+      case when r.technician_id = ${readerId} and ${ON_JOB} then r.accepted_at end,
+      (select last_message_at from threads where id = r.id and ${readerId} in (owner_id, technician_id))
+    ) as active_at
+  from requests r where ${filter}`;
+
+/**
+ * A job is as recent as its request, its last message or, while it lasts, its acceptance. So a page
+ * lies within the newest by each, and each of those is a short read of an index.
+ */
+function recentJobThreads(readerId: string, cursor: Cursor) {
+  const mine = (id: RawBuilder<unknown>) =>
+    jobThreads(readerId, sql`r.id = ${id} and ${readerId} in (r.requester_id, r.technician_id)`);
+  const newest = (table: string, member: string, time: string) => sql`(
+    select job.* from ${sql.table(table)} as source
+    cross join lateral (${mine(sql`source.id`)} offset 0) as job
+    where ${sql.ref(`source.${member}`)} = ${readerId}
+      and ${isAfter(cursor, `source.${time}`, 'source.id')} and ${isAfter(cursor, 'active_at', 'job.id')}
+    order by ${sql.ref(`source.${time}`)} desc, source.id desc limit ${sql.lit(PAGE_PROBE)}
+  )`;
+  return [
+    newest('requests', 'requester_id', 'created_at'),
+    newest('requests', 'technician_id', 'created_at'),
+    newest('threads', 'owner_id', 'last_message_at'),
+    newest('threads', 'technician_id', 'last_message_at'),
+    jobThreads(readerId, sql`r.technician_id = ${readerId} and ${ON_JOB}`),
+  ];
+}
 
 const supportThreads = (readerId: string, filter: RawBuilder<unknown>) => sql`
   select id, 'support' as kind, null::text as category, false as closed,
@@ -102,7 +134,7 @@ export async function listThreads(context: Context, reader: Reader, cursorText?:
 
   const sources = [
     supportThreads(reader.id, sql`owner_id = ${reader.id}`),
-    jobThreads(reader.id, sql`r.requester_id = ${reader.id} or r.technician_id = ${reader.id}`),
+    ...recentJobThreads(reader.id, cursor),
   ];
   if (reader.role === 'support') {
     const attended = sql`owner_id <> ${reader.id} and id in (
@@ -112,8 +144,8 @@ export async function listThreads(context: Context, reader: Reader, cursorText?:
     sources.push(supportThreads(reader.id, attended));
   }
   const chosen = sql`
-    select * from (${sql.join(sources, sql` union all `)}) mine
-    ${cursor ? sql`where (active_at, id) < (${cursor.at}, ${cursor.id})` : sql``}
+    select * from (${sql.join(sources, sql` union `)}) mine
+    where ${isAfter(cursor, 'active_at', 'id')}
     order by active_at desc, id desc limit ${PAGE_PROBE}`;
   const described = await describe(context, reader.id, chosen);
   const { rows, nextCursor } = toPage(described, (row) => row.active_at);

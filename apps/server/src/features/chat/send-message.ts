@@ -99,7 +99,11 @@ export function sendMessage(context: Context, reader: Reader, threadId: string, 
     await spend(work, MESSAGES, reader.id);
     await work.db
       .updateTable('threads')
-      .set({ last_position: position, last_message_at: work.now })
+      .set({
+        last_position: position,
+        last_message_at: work.now,
+        technician_id: sender.technicianId,
+      })
       .where('id', '=', threadId)
       .execute();
     await announceMessage(work, sender, row);

@@ -27,6 +27,8 @@ declare module '#platform/database/tables' {
       owner_id: string;
       last_position: Generated<number>;
       last_message_at: Date | null;
+      /** The job's when its last message was sent. */
+      technician_id: string | null;
       /** Of support's latest answer. What came before it is unread for no agent. */
       answered_position: Generated<number>;
     };

@@ -19,17 +19,13 @@ export async function readQueue(
   const cursor = readCursor(query.cursor);
   const open = db.selectFrom('support_items').where('closed_at', 'is', null);
   let oldest = open
-    .innerJoin('users', 'users.id', 'user_id')
-    .selectAll('support_items')
-    .select('display_name')
+    .selectAll()
+    .select(sql<string>`(select display_name from users where users.id = user_id)`.as('name'))
     .orderBy('opened_at')
-    .orderBy('support_items.id')
+    .orderBy('id')
     .limit(PAGE_PROBE);
   if (query.kind) oldest = oldest.where('kind', '=', query.kind);
-  if (cursor)
-    oldest = oldest.where(
-      sql<boolean>`(opened_at, support_items.id) > (${cursor.at}, ${cursor.id})`,
-    );
+  if (cursor) oldest = oldest.where(sql<boolean>`(opened_at, id) > (${cursor.at}, ${cursor.id})`);
 
   const { rows, nextCursor } = toPage(await oldest.execute(), (row) => row.opened_at);
   const totals = await open
@@ -43,7 +39,7 @@ export async function readQueue(
       id: row.id,
       kind: row.kind,
       [SUBJECT_FIELDS[row.kind]]: row.subject_id,
-      name: row.display_name,
+      name: row.name,
       category: row.category ?? undefined,
       note: row.note,
       openedAt: row.opened_at.toISOString(),

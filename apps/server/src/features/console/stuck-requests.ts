@@ -15,8 +15,8 @@ import { found, Refusal } from '#platform/errors';
 import type { Work } from '#platform/work';
 
 const MAX_LISTED = 30;
-// Past anyone's radius, which support may overlook.
-const REACH_METRES = 2 * MAX_RADIUS_KM * 1000;
+// The last is past anyone's radius, which support may overlook.
+const RING_METRES = [3000, 12_000, 48_000, 2 * MAX_RADIUS_KM * 1000];
 
 /** Those of the right trade first, then the closest. */
 async function findNearby({ db, clock }: Context, need: Need, onlyId?: string) {
@@ -24,17 +24,23 @@ async function findNearby({ db, clock }: Context, need: Need, onlyId?: string) {
   const reasons = Object.entries({ ...ofTechnician, ...ofNeed, ...ofOffers }).map(
     ([reason, holds]) => sql`case when ${holds} then ${sql.lit(reason)} end`,
   );
-  const { rows } = await sql<NearbyTechnician>`
-    select user_id as id, display_name as name, business_name as "businessName", metres as "distanceM",
-      array_remove(array[${sql.join(reasons)}], null) as "skipReasons"
-    from ${needsTable([need], [REACH_METRES])}
-    cross join lateral (
-      select near.*, ${ofNeed.wrong_category} as other_trade
-      from ${RINGS}, lateral ${TECHNICIANS_IN_RING} as near
-      ${onlyId ? sql`where user_id = ${onlyId}` : sql``}
-      order by other_trade, near.metres limit ${MAX_LISTED}
+  const limit = sql.lit(onlyId ? 1 : MAX_LISTED);
+  // Sorted by ring alone, so that a wider ring is read only if the narrower ones fall short.
+  const closest = (otherTrade: boolean) => sql`(
+    select near.*, ${sql.lit(otherTrade)} as other_trade
+    from ${RINGS} cross join lateral (
+      select * from ${TECHNICIANS_IN_RING} as near
+      where (${ofNeed.wrong_category}) = ${sql.lit(otherTrade)} ${onlyId ? sql`and user_id = ${onlyId}` : sql``}
+      order by metres limit ${limit}
     ) as near
-    join users on users.id = user_id
+    order by ring.ordinality limit ${limit}
+  )`;
+  const { rows } = await sql<NearbyTechnician>`
+    select user_id as id, (select display_name from users where users.id = user_id) as name,
+      business_name as "businessName", metres as "distanceM",
+      array_remove(array[${sql.join(reasons)}], null) as "skipReasons"
+    from ${needsTable([need], RING_METRES)}
+    cross join lateral (${closest(false)} union all ${closest(true)} limit ${limit}) as near
     order by other_trade, metres`.execute(db);
   return rows;
 }

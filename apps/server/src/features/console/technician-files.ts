@@ -51,14 +51,26 @@ export async function findDocument(
 }
 
 export function searchTechnicians({ db }: Context, search: string) {
-  const startsWithSearch = (column: string) =>
-    sql<boolean>`(lower(${sql.ref(column)}) collate "C" between lower(${search}) and lower(${search}) || chr(1114111))`;
+  // Each reads its index in order and stops, however many begin with a common word.
+  const firstMatches = (column: string) => {
+    const key = sql`lower(${sql.ref(column)}) collate "C"`;
+    return sql`array(
+      select user_id from technicians
+      where ${key} between lower(${search}) and lower(${search}) || chr(1114111)
+        and (select deletion_requested_at from users where id = user_id) is null
+      order by ${key} limit ${sql.lit(MAX_MATCHES)}
+    )`;
+  };
   return db
     .selectFrom('technicians')
-    .innerJoin('users', 'users.id', 'user_id')
-    .select(['id', 'display_name as name', 'business_name as businessName', 'vetting'])
-    .where((where) => where.or(['business_name', 'licence_no'].map(startsWithSearch)))
-    .where('deletion_requested_at', 'is', null)
+    .select(['user_id as id', 'business_name as businessName', 'vetting'])
+    .select(sql<string>`(select display_name from users where id = user_id)`.as('name'))
+    .where(
+      'user_id',
+      '=',
+      sql<string>`any(${firstMatches('business_name')} || ${firstMatches('licence_no')})`,
+    )
+    .orderBy('business_name')
     .limit(MAX_MATCHES)
     .execute();
 }

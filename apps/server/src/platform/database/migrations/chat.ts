@@ -6,9 +6,12 @@ export const chat = /* sql */ `
     owner_id uuid not null references users,
     last_position int not null default 0,
     last_message_at timestamptz,
+    technician_id uuid,
     answered_position int not null default 0
   );
   create unique index threads_one_support on threads (owner_id) where kind = 'support';
+  create index threads_owner on threads (owner_id, last_message_at, id);
+  create index threads_technician on threads (technician_id, last_message_at, id);
 
   create table messages (
     id uuid primary key,
