@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { defineErrors } from './errors';
 import { addressText, id, phoneText, requiredText, text } from './fields';
+import { LANGUAGES } from './languages';
 import { defineRoutes, ROLES } from './route';
 
 export const CODE_LENGTH = 6;
@@ -15,6 +16,8 @@ export const user = z.object({
   phone: z.string(),
   smsOptIn: z.boolean(),
   pushOptIn: z.boolean(),
+  /** Of the pushes and texts sent to this account. */
+  language: z.enum(LANGUAGES),
   /** Typed by someone who refused location; it prefills requests and the profile. */
   address: z.string(),
   onboarded: z.boolean(),
@@ -26,6 +29,7 @@ export const userChanges = z
     displayName: requiredText(80),
     smsOptIn: z.boolean(),
     pushOptIn: z.boolean(),
+    language: z.enum(LANGUAGES),
     role: z.enum(['requester', 'technician']),
     address: addressText,
     onboarded: z.literal(true),
@@ -92,7 +96,7 @@ export const accountRoutes = defineRoutes({
   updateMe: {
     method: 'PATCH',
     path: '/me',
-    summary: 'Change name, role or notification choices',
+    summary: 'Change name, role, language or notification choices',
     access: 'signed_in',
     body: userChanges,
     output: user,

@@ -1,4 +1,5 @@
 import type { Device } from '@repair/contract/accounts';
+import type { Language } from '@repair/contract/languages';
 import type { Role } from '@repair/contract/route';
 import type { Generated, Selectable } from 'kysely';
 
@@ -10,6 +11,7 @@ interface UsersTable {
   phone: string | null;
   sms_opt_in: Generated<boolean>;
   push_opt_in: Generated<boolean>;
+  language: Generated<Language>;
   address: Generated<string>;
   onboarded: Generated<boolean>;
   created_at: Date;

@@ -10,6 +10,7 @@ export const ownView = (row: UserRow): User => ({
   phone: row.phone ?? '',
   smsOptIn: row.sms_opt_in,
   pushOptIn: row.push_opt_in,
+  language: row.language,
   address: row.address,
   onboarded: row.onboarded,
 });

@@ -25,6 +25,7 @@ export const updateUser = (context: Context, id: string, changes: UserChanges) =
         display_name: changes.displayName,
         sms_opt_in: changes.smsOptIn,
         push_opt_in: changes.pushOptIn,
+        language: changes.language,
         address: changes.address,
         onboarded: changes.onboarded,
       }))

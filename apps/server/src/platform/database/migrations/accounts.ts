@@ -7,6 +7,7 @@ export const accounts = /* sql */ `
     phone text unique,
     sms_opt_in boolean not null default false,
     push_opt_in boolean not null default true,
+    language text not null default 'en',
     address text not null default '',
     onboarded boolean not null default false,
     created_at timestamptz not null,
