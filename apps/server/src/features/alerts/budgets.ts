@@ -2,7 +2,7 @@ import { alertErrors } from '@repair/contract/alerts';
 
 import { DAY } from '#platform/clock';
 import { Refusal } from '#platform/errors';
-import { spend } from '#platform/limits';
+import { type Budget, spend, spendEach } from '#platform/limits';
 import type { Work } from '#platform/work';
 
 import type { AlertRow } from './tables';
@@ -32,14 +32,29 @@ function budget(alert: Budgeted, counted: keyof typeof DAILY.safe) {
 export const spendAlert = (work: Work, alert: Budgeted) =>
   spend(work, budget(alert, 'alerts'), alert.user_id);
 
-/** Counts a text, or says that there is no room for it. The alert goes on to the others. */
-export async function spendText(work: Work, alert: Budgeted, phone: string) {
+async function isAllowed(spending: Promise<void>) {
   try {
-    await spend(work, budget(alert, 'textsFromSender'), `${alert.user_id} ${phone}`);
-    await spend(work, budget(alert, 'textsToNumber'), phone);
+    await spending;
     return true;
   } catch (error) {
     if (error instanceof Refusal) return false;
     throw error;
   }
+}
+
+/** Counts them all in one statement, and asks after each only if one of them was past the limit. */
+async function withinLimit(work: Work, limit: Budget, phones: string[], prefix = '') {
+  const subjects = phones.map((phone) => prefix + phone);
+  if (phones.length === 0 || (await isAllowed(spendEach(work, limit, subjects)))) return phones;
+  const allowed = [];
+  for (const phone of phones)
+    if (await isAllowed(spend(work, limit, prefix + phone, 0))) allowed.push(phone);
+  return allowed;
+}
+
+/** Counts a text to each number, and gives those that had room. The alert goes on to them. */
+export async function spendTexts(work: Work, alert: Budgeted, phones: string[]) {
+  const fromSender = budget(alert, 'textsFromSender');
+  const allowed = await withinLimit(work, fromSender, phones, `${alert.user_id} `);
+  return withinLimit(work, budget(alert, 'textsToNumber'), allowed);
 }

@@ -9,7 +9,7 @@ import type { Context } from '#platform/context';
 import type { Work } from '#platform/work';
 
 import { ageOf, nameOf, randomCode, refresh } from './basics';
-import { spendText } from './budgets';
+import { spendTexts } from './budgets';
 import { contactsOf, type KnownContact } from './contacts';
 import { saveDeliveries, type Tag, topicFor } from './deliveries';
 import type { AlertRow, DeliveryRow, RecipientRow } from './tables';
@@ -50,6 +50,11 @@ export async function targetsOf(context: Context, alert: AlertRow): Promise<Targ
   });
 }
 
+function numberToText({ contact, channel }: Sending) {
+  const isPushed = channel === 'push' && contact.user_id;
+  return isPushed || contact.has_left || contact.opted_out ? [] : (contact.phone ?? []);
+}
+
 /** Every push and text of an alert leaves through here, so leaving, opt-outs and caps always hold. */
 export async function queueAlert(
   work: Work,
@@ -65,7 +70,9 @@ export async function queueAlert(
     sampleLink: linkFor(randomCode(TOKEN_LENGTH)),
   });
 
-  async function queueOne({ recipient, contact, channel }: Sending): Promise<FailureReason | null> {
+  const withRoom = await spendTexts(work, alert, sendings.flatMap(numberToText));
+
+  function queueOne({ recipient, contact, channel }: Sending): FailureReason | null {
     const tag: Tag = { alertId: alert.id, recipientId: recipient.id, reminder };
     const notice = {
       message: 'alerts:notices.alert',
@@ -88,27 +95,17 @@ export async function queueAlert(
     }
     if (!contact.phone) return 'unreachable';
     if (contact.opted_out) return 'opted_out';
-    if (!(await spendText(work, alert, contact.phone))) return 'text_limit';
+    if (!withRoom.includes(contact.phone)) return 'text_limit';
     const params = { ...tag, ...wording.sms(linkFor(recipient.token)) };
     work.notify({ ...notice, phone: contact.phone, params });
     return null;
   }
 
-  // In one order, so that two senders with contacts in common cannot deadlock on their caps.
-  const ordered = [...sendings].sort((one, other) =>
-    (one.contact.phone ?? '').localeCompare(other.contact.phone ?? ''),
-  );
-  const deliveries: DeliveryRow[] = [];
-  for (const sending of ordered) {
-    const reason = await queueOne(sending);
+  const deliveries = sendings.map((sending): DeliveryRow => {
+    const reason = queueOne(sending);
     const state = reason ? 'failed' : 'queued';
-    deliveries.push({
-      recipient_id: sending.recipient.id,
-      channel: sending.channel,
-      state,
-      reason,
-    });
-  }
+    return { recipient_id: sending.recipient.id, channel: sending.channel, state, reason };
+  });
   if (!reminder) await saveDeliveries(work, deliveries);
   refresh(work, 'alerts', [alert.user_id, ...sendings.map(({ contact }) => contact.user_id)]);
 }
