@@ -22,6 +22,7 @@ import settings from './en/settings.json';
 import support from './en/support.json';
 import technician from './en/technician.json';
 import tracking from './en/tracking.json';
+import { bundledLanguages } from './other-languages';
 
 /** One namespace per feature. English is the reference that keys are checked against. */
 const en = {
@@ -50,4 +51,4 @@ const en = {
   validation,
 };
 
-export const translations = { en };
+export const translations = { ...bundledLanguages, en };
