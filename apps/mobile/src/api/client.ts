@@ -4,6 +4,7 @@ import axios, { type AxiosResponse } from 'axios';
 
 import { ApiError, type FailureKind } from '@/api/api-error';
 import { fileForm } from '@/lib/file-form';
+import { wantedLanguage } from '@/lib/language';
 import { createListeners } from '@/lib/listeners';
 import { serverUrl } from '@/lib/server-url';
 import { createTimer } from '@/lib/timing';
@@ -63,6 +64,7 @@ async function exchange(route: Route, options: AnyOptions, token: string | null)
       data,
       // Without a body, axios would announce a form.
       headers: {
+        'Accept-Language': wantedLanguage(),
         Authorization: token && `Bearer ${token}`,
         ...(!data && { 'Content-Type': false }),
       },

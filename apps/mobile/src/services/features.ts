@@ -2,6 +2,7 @@ import type { Stop } from '@/lib/listeners';
 import { followChats } from '@/services/chat';
 import { shareLocationOnDuty } from '@/services/duty/share-location';
 import { keepHouseholdCopy } from '@/services/household-copy';
+import { keepAccountLanguage } from '@/services/language';
 import { keepUserCurrent, refreshOnFrames } from '@/services/live-data';
 import { keepDeviceRegistered } from '@/services/notices/register-device';
 import { showNotices } from '@/services/notices/show-notices';
@@ -15,6 +16,7 @@ export const SIGNED_IN_SERVICES: (() => Stop)[] = [
   startSocket,
   refreshOnFrames,
   keepUserCurrent,
+  keepAccountLanguage,
   keepHouseholdCopy,
   startSendingUnsent,
   unsentPhotos.start,

@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 
 import { useScheme } from '@/hooks/use-theme';
-import { formatDate } from '@/lib/format';
+import { formatDate, locale } from '@/lib/format';
 
 import { ConfirmSheet } from './confirm-sheet';
 import { type DateFieldProps, FieldFrame } from './field-frame';
@@ -59,6 +59,7 @@ export function DateField({ value, onChange, ...frame }: DateFieldProps) {
           <DateTimePicker
             value={turnedTo}
             display="spinner"
+            locale={locale()}
             themeVariant={scheme}
             onValueChange={(_, date) => setTurnedTo(date)}
             style={{ alignSelf: 'center' }}

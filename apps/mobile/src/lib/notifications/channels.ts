@@ -21,5 +21,8 @@ export const createChannels = () =>
     })),
   );
 
+// Creating a channel again renames it.
+i18n.on('languageChanged', () => void createChannels());
+
 export const toChannel = (name: unknown): NoticeChannel =>
   CHANNELS.find(({ id }) => id === name)?.id ?? 'updates';
