@@ -185,6 +185,20 @@ test('removing a contact stops their waiting text', async () => {
   expect(notifier.textsTo(mum.phone)).toHaveLength(1);
 });
 
+test('a number that is out of room keeps no other from its text', async () => {
+  const { ada } = await family(world);
+  for (let count = 0; count < 20; count++) {
+    await sendAlert(ada, 'safe');
+    await world.advance(MINUTE);
+  }
+  await addContact(ada, 'Dad', world.newPhone());
+  expect(await deliveriesOf(ada, await sendAlert(ada, 'safe'))).toEqual([
+    'push sent',
+    'sms failed text_limit',
+    'sms sent',
+  ]);
+});
+
 test('"safe" is capped, and leaves room for help, its all-clear and other senders', async () => {
   const { ada, ben, mum } = await family(world);
   let last;

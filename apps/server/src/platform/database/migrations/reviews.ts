@@ -8,6 +8,6 @@ export const reviews = /* sql */ `
     text text not null,
     created_at timestamptz not null
   );
-  create index reviews_technician on reviews (technician_id, created_at, id);
+  create index reviews_technician on reviews (technician_id, created_at, id) include (stars);
   create index reviews_author on reviews (author_id);
 `;
