@@ -17,7 +17,7 @@ const ROOT = path.join(import.meta.dirname, '..');
 // What `npm run` leaves behind would tie an inner npm to this checkout.
 const env = Object.fromEntries(
   Object.entries(process.env).filter(
-    ([name]) => !/^npm_(package|lifecycle|config_local)/.test(name),
+    ([name]) => !/^npm_(package|lifecycle|config_(local|loglevel))/.test(name),
   ),
 );
 

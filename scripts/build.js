@@ -55,7 +55,7 @@ function buildWebApp() {
     },
   });
   const quality = Number(process.env.BROTLI_QUALITY ?? constants.BROTLI_MAX_QUALITY);
-  for (const file of filesUnder('dist/web').filter((name) => /\.(js|css|html)$/.test(name))) {
+  for (const file of filesUnder('dist/web').filter((name) => /\.(js|css|html|ico)$/.test(name))) {
     const content = readFileSync(file);
     writeFileSync(`${file}.gz`, gzipSync(content, { level: constants.Z_BEST_COMPRESSION }));
     writeFileSync(

@@ -6,7 +6,7 @@ if (process.env.npm_package_resolved) {
   run('node scripts/build.js');
   run(
     'npx dts-bundle-generator --silent --no-banner --no-check --export-referenced-types=false' +
-      ' --project apps/server/tsconfig.json --external-inlines @repair/contract' +
-      ' --out-file dist/providers.d.ts -- apps/server/src/providers/public-types.ts',
+      ' --project apps/server/tsconfig.types.json' +
+      ' --out-file dist/providers.d.ts apps/server/src/providers/public-types.ts',
   );
 }
