@@ -140,6 +140,20 @@ describe('a sign-in', () => {
     expect(onDisk()).not.toContain(JSON.parse(fakeKeychain.items.get('session').value).token);
   });
 
+  test('outlives state that another version of the app stored', async () => {
+    openServices({ as: await world.person() });
+    useDraft.setState({ text: 'Gate code' });
+    closeApp();
+    expect(JSON.parse(fakeKeychain.items.get('session').value).version).toBe(1);
+
+    const vault = fakeDisk.files.get('vault');
+    const older = [...vault.values].map(([key, value]) => [key.replace(/:\d+:/, ':0:'), value]);
+    vault.values = new Map(older);
+    openServices();
+    expect([status(), useDraft.getState().text]).toEqual(['signed_in', '']);
+    expect(onDisk()).not.toContain('Gate code');
+  });
+
   test('is not lost when the keychain cannot be read', async () => {
     openServices({ as: await world.person() });
     useDraft.setState({ text: 'Gate code' });

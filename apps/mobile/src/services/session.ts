@@ -13,6 +13,8 @@ import { endOnServer } from '@/services/ended-sessions';
 import { useSession } from '@/stores/session';
 
 const SECRET_KEY = 'session';
+/** Apart from the stored state's: a later app must convert a sign-in, never drop it. */
+const SAVED_SESSION_VERSION = 1;
 const OWNS_FILES = 'owns-files';
 
 interface SavedSession extends Session {
@@ -22,6 +24,9 @@ interface SavedSession extends Session {
 
 let current: { token: string; keep: boolean; stopSaving: Stop } | null = null;
 let isDeleting = false;
+
+const save = (session: SavedSession) =>
+  writeSecret(SECRET_KEY, { version: SAVED_SESSION_VERSION, ...session }, session.keep);
 
 function open({ token, user, keep }: SavedSession) {
   accountStorage.open(user.id, keep);
@@ -33,7 +38,7 @@ function open({ token, user, keep }: SavedSession) {
     loadSavedQueries(),
     useSession.subscribe((now, before) => {
       if (now.user && before.user && now.user !== before.user) {
-        writeSecret(SECRET_KEY, { token, user: now.user, keep }, keep);
+        save({ token, user: now.user, keep });
       }
     }),
   );
@@ -63,7 +68,7 @@ export function signIn(session: Session, { keep = false } = {}) {
   // A session that is still stored belongs to another tab, and so does its data.
   if (asksToKeepSignIn && !readSecret(SECRET_KEY)) accountStorage.gatherLeftovers(keep);
   const saved = { token: session.token, user: session.user, keep };
-  writeSecret(SECRET_KEY, saved, keep);
+  save(saved);
   open(saved);
 }
 
