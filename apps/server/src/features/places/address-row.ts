@@ -29,7 +29,7 @@ const plainNumber = (cell: string) =>
     .replace(/^\d{1,3}([\s.,'’]\d{3})+$/, (digits) => digits.replace(/\D/g, ''));
 
 function toDegrees(cell: string, limit: number) {
-  const text = cell.replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, '');
+  const text = cell.normalize('NFKC').replace(',', '.').replace(/^[−–]/, '-').replace(/°$/, '');
   return /^[+-]?[\d.]+(e[+-]?\d+)?$/i.test(text) && Math.abs(Number(text)) <= limit
     ? Number(text)
     : undefined;

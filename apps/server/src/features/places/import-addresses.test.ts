@@ -54,7 +54,7 @@ test.each([
   ],
   [
     "a spreadsheet's numbers",
-    `${HEADER}\n-7.11E+01,42.36,"1,200.00",Quillon Ave,,,,,2139.0\n-71.11,42.37,11-A,Peña St,,Cambridge,,MA,02138-1234`,
+    `${HEADER}\n-7.11E+01,４２.３６,"1,200.00",Quillon Ave,,,,,2139.0\n-71.11,42.37,11-A,Peña St,,Cambridge,,MA,02138-1234`,
   ],
 ])('a file with %s gives the same addresses', async (_, content) => {
   expect(await load(content)).toMatchObject({ read: 2, added: 2 });
