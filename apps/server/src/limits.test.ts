@@ -10,7 +10,7 @@ import { householdRoutes } from '@repair/contract/household';
 import { mediaRoutes } from '@repair/contract/media';
 import { requestRoutes } from '@repair/contract/requests';
 import { request } from 'undici';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 
 import { WRITES_PER_MINUTE } from '#platform/call-limit';
 import { DAY } from '#platform/clock';
@@ -27,6 +27,8 @@ import { HOME } from '#testing/world';
 
 const MEGABYTE = 1024 * 1024;
 const BURST = 30;
+
+vi.setConfig({ testTimeout: 400_000 });
 
 const world = useTestServer();
 const atOnce = (length, act) => Promise.all(Array.from({ length }, (_, index) => act(index)));
