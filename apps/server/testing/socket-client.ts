@@ -1,8 +1,8 @@
 import { WebSocket } from 'ws';
 
 /** Opens a socket that keeps every frame, and signs it in if a token is given. */
-export async function openSocket({ url, token }) {
-  const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`);
+export async function openSocket({ url, token, headers = {} }) {
+  const socket = new WebSocket(`${url.replace('http', 'ws')}/socket`, { headers });
   const frames = [];
   const unread = [];
   const waiting = [];

@@ -1,5 +1,7 @@
 import { setFlagsFromString } from 'node:v8';
 
+import { DEFAULT_LANGUAGE } from '@repair/contract/languages';
+
 import { openAddressFile } from '#features/places/address-file';
 import { describeSkipped, importAddresses } from '#features/places/import-addresses';
 import { openStorage } from '#platform/database/open';
@@ -23,7 +25,7 @@ export async function loadAddresses(file: string, { demo = false, replace = fals
   function onProgress(read: number) {
     if (read - shown < PROGRESS_EVERY_ROWS) return;
     shown = read;
-    console.error(translate('places:import.progress', { read }));
+    console.error(translate(DEFAULT_LANGUAGE, 'places:import.progress', { read }));
   }
   try {
     const report = await importAddresses(storage.db, rows, {
@@ -33,9 +35,10 @@ export async function loadAddresses(file: string, { demo = false, replace = fals
     });
     const skipped = report.read - report.added - report.repeated;
     console.log(
-      [translate('places:import.done', { ...report, skipped }), ...describeSkipped(report)].join(
-        '\n',
-      ),
+      [
+        translate(DEFAULT_LANGUAGE, 'places:import.done', { ...report, skipped }),
+        ...describeSkipped(report),
+      ].join('\n'),
     );
   } finally {
     await storage.close();

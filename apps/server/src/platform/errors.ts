@@ -1,4 +1,5 @@
 import { commonErrors, type ErrorBody, type ErrorKind } from '@repair/contract/errors';
+import type { Language } from '@repair/contract/languages';
 import { describeIssue } from '@repair/contract/validation';
 import type { z } from 'zod';
 
@@ -18,12 +19,18 @@ export class Refusal extends Error {
     readonly kind: ErrorKind,
     readonly details: RefusalDetails = {},
   ) {
-    super(translate(kind.messageKey, details.values));
+    super(kind.code);
   }
 
-  toBody(): ErrorBody {
+  messageIn(language: Language) {
+    return translate(language, this.kind.messageKey, this.details.values);
+  }
+
+  toBody(language: Language): ErrorBody {
     const { field, suggestions } = this.details;
-    return { error: { code: this.kind.code, message: this.message, field, suggestions } };
+    return {
+      error: { code: this.kind.code, message: this.messageIn(language), field, suggestions },
+    };
   }
 }
 
@@ -44,10 +51,9 @@ export function checkInput<Schema extends z.ZodType>(
   if (result.success) return result.data;
   const [issue] = result.error.issues;
   if (!issue?.path.length) throw new Refusal(commonErrors.malformed_request);
-  const { key, values } = describeIssue(issue);
   const field = issue.path.join('.');
   throw new Refusal(commonErrors.invalid_input, {
     field,
-    values: { field, problem: translate(key, values) },
+    values: { field, problem: describeIssue(issue) },
   });
 }

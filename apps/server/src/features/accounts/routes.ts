@@ -1,6 +1,7 @@
 import { accountRoutes } from '@repair/contract/accounts';
 
 import { clientAddressOf } from '#platform/http/client-address';
+import { languageOf } from '#platform/http/language';
 import type { Feature } from '#platform/registry';
 import { transact } from '#platform/work';
 
@@ -17,7 +18,11 @@ export const accounts: Feature = async ({ context, route }) => {
 
   route(accountRoutes.startSignIn, async ({ body, request }) => {
     const phone = textablePhone(context, body.phone);
-    await sendCode(context, { phone, clientAddress: clientAddressOf(request) });
+    await sendCode(
+      context,
+      { phone, clientAddress: clientAddressOf(request) },
+      languageOf(request),
+    );
     return { phone };
   });
 

@@ -1,6 +1,7 @@
 import { randomInt } from 'node:crypto';
 
 import { accountErrors, CODE_LENGTH, CODE_LIFE_MINUTES } from '@repair/contract/accounts';
+import type { Language } from '@repair/contract/languages';
 
 import { addSeconds, DAY, HOUR, MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
@@ -34,7 +35,11 @@ interface Claimant {
 const hashOf = (context: Context, phone: string, code: string) =>
   keyedHash(context, `${phone} ${code}`);
 
-export const sendCode = (context: Context, { phone, clientAddress }: Claimant) =>
+export const sendCode = (
+  context: Context,
+  { phone, clientAddress }: Claimant,
+  language: Language,
+) =>
   transact(context, async (work) => {
     await spend(work, CODES_PER_CLIENT, clientAddress);
     await spend(work, CODES_PER_NUMBER, phone);
@@ -51,6 +56,7 @@ export const sendCode = (context: Context, { phone, clientAddress }: Claimant) =
       phone,
       message: SIGN_IN_CODE_MESSAGE,
       params: { code, minutes: CODE_LIFE_MINUTES },
+      language,
       priority: 'urgent',
       expiresAt,
     });

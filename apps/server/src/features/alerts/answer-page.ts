@@ -7,11 +7,12 @@ import {
   type ReceivedAlert,
 } from '@repair/contract/alerts';
 import { html } from '@repair/contract/html';
+import type { Language } from '@repair/contract/languages';
 
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import type { Page } from '#platform/http/page';
-import { translate } from '#platform/texts';
+import { textsUnder, translate } from '#platform/texts';
 
 import type { KnownContact } from './contacts';
 import { describeAge } from './wording';
@@ -48,13 +49,15 @@ const fresh=new DOMParser().parseFromString(await reply.text(),'text/html'),main
 if((reply.ok||reply.status==404)&&main.innerHTML!=shown){shown=main.innerHTML;document.title=fresh.title;document.querySelector('main').replaceWith(main)}
 }catch{}next()},4000)})()`;
 
-const say = (key: string, values?: Record<string, unknown>) =>
-  translate(`alerts:page.${key}`, values);
+const pageTexts = (language: Language) => textsUnder(language, 'alerts:page.');
 
-function describePlace(place: AlertPlace | null) {
+function describePlace(language: Language, place: AlertPlace | null) {
+  const say = pageTexts(language);
   if (!place) return html`<p>${say('no_place')}</p>`;
   const coordinates = coordinatesOf(place);
-  return html`<h2>${say(`place.${place.source}`, { age: describeAge(place.ageSeconds) })}</h2>
+  return html`<h2>
+      ${say(`place.${place.source}`, { age: describeAge(language, place.ageSeconds) })}
+    </h2>
     <p class="address">${place.address ?? coordinates}</p>
     ${place.address && coordinates && html`<p class="quiet">${coordinates}</p>`}
     ${
@@ -65,7 +68,8 @@ function describePlace(place: AlertPlace | null) {
     <a class="button" href="${mapLink(place)}" rel="noreferrer">${say('map')}</a>`;
 }
 
-function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert) {
+function helpSections(language: Language, { myAnswer, otherAnswers, senderName }: ReceivedAlert) {
+  const say = pageTexts(language);
   const buttons = answer.options.map(
     (option) =>
       html`<button
@@ -78,7 +82,10 @@ function helpSections({ myAnswer, otherAnswers, senderName }: ReceivedAlert) {
       </button>`,
   );
   const others = otherAnswers.map(
-    (other) => html`<li>${translate(`alerts:answers.${other.answer}`, { name: other.label })}</li>`,
+    (other) =>
+      html`<li>
+        ${translate(language, `alerts:answers.${other.answer}`, { name: other.label })}
+      </li>`,
   );
   return html`<section id="answer">
       <h2>${say('answer_prompt')}</h2>
@@ -103,12 +110,18 @@ export function answerPage(
   { settings }: Context,
   alert: ReceivedAlert,
   contact: KnownContact,
+  language: Language,
 ): Page {
+  const say = pageTexts(language);
   const name = alert.senderName;
-  const title = translate(`alerts:headlines.${alert.allClear ? 'all_clear' : alert.status}`, {
-    name,
-  });
-  const age = describeAge(alert.ageSeconds);
+  const title = translate(
+    language,
+    `alerts:headlines.${alert.allClear ? 'all_clear' : alert.status}`,
+    {
+      name,
+    },
+  );
+  const age = describeAge(language, alert.ageSeconds);
   const number = settings.emergencyNumber;
   const texts = contact.opted_out ? 'allow' : 'stop';
   const body = html`<header class="${alert.status}">
@@ -119,15 +132,15 @@ export function answerPage(
       ${alert.allClear && html`<p class="standing">${say('over')}</p>`}
     </header>
     <section>
-      ${describePlace(alert.place)}
+      ${describePlace(language, alert.place)}
       ${alert.open && html`<a class="button call" href="tel:${number}">${say('call', { number })}</a>`}
     </section>
-    ${alert.open && helpSections(alert)}
+    ${alert.open && helpSections(language, alert)}
     <footer id="texts">
       <p>${say(contact.opted_out ? 'texts_stopped' : 'why', { name })}</p>
       <form method="post">
         <button name="texts" value="${texts}">${say(`${texts}_texts`)}</button>
       </form>
     </footer>`;
-  return { title, body, styles: STYLES, script: KEEP_CURRENT, demo: settings.demo };
+  return { language, title, body, styles: STYLES, script: KEEP_CURRENT, demo: settings.demo };
 }

@@ -1,3 +1,4 @@
+import type { Language } from '@repair/contract/languages';
 import type { Contact, Reach } from '@repair/contract/network';
 import { type Expression, sql, type SqlBool } from 'kysely';
 import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
@@ -13,6 +14,8 @@ export interface KnownContact {
   typed_phone: string | null;
   user_id: string | null;
   phone: string | null;
+  /** Null without an account. */
+  language: Language | null;
   has_app: boolean;
   has_left: boolean;
   opted_out: boolean;
@@ -36,7 +39,7 @@ export async function findOptedOut(context: Context, phones: (string | null)[]) 
 async function findContacts(context: Context, which: Expression<SqlBool>): Promise<KnownContact[]> {
   const { rows } = await sql<Omit<KnownContact, 'opted_out'>>`
     select contact.id, contact.owner_id, contact.label, contact.phone as typed_phone,
-      account.id as user_id, coalesce(contact.phone, account.phone) as phone,
+      account.id as user_id, coalesce(contact.phone, account.phone) as phone, account.language,
       coalesce(
         account.push_opt_in and (select true from devices where user_id = account.id limit 1), false
       ) as has_app,
@@ -49,7 +52,7 @@ async function findContacts(context: Context, which: Expression<SqlBool>): Promi
       ) as has_left
     from network_contacts contact
     left join lateral (
-      select id, phone, push_opt_in from users
+      select id, phone, push_opt_in, language from users
       where id = coalesce(contact.contact_user_id, (select id from users where phone = contact.phone))
         and deletion_requested_at is null
       limit 1

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { alertRoutes, type Delivery, type FailureReason } from '@repair/contract/alerts';
+import type { Language } from '@repair/contract/languages';
 import { fillPath } from '@repair/contract/route';
 
 import { loadUser } from '#features/accounts/users';
@@ -63,12 +64,18 @@ export async function queueAlert(
   { reminder = false } = {},
 ) {
   const linkFor = (token: string) => work.publicUrl() + fillPath(alertRoutes.page, { token });
-  const wording = composeAlert(alert, {
-    senderName: nameOf(await loadUser(work, alert.user_id)),
+  const sender = await loadUser(work, alert.user_id);
+  const occasion = {
+    senderName: nameOf(sender),
     reminder,
     ageSeconds: ageOf(work, alert),
     sampleLink: linkFor(randomCode(TOKEN_LENGTH)),
-  });
+  };
+  const wordings: Partial<Record<Language, ReturnType<typeof composeAlert>>> = {};
+  function wordingFor(contact: KnownContact) {
+    const language = contact.language ?? sender.language;
+    return (wordings[language] ??= composeAlert(language, alert, occasion));
+  }
 
   const withRoom = await spendTexts(work, alert, sendings.flatMap(numberToText));
 
@@ -89,14 +96,14 @@ export async function queueAlert(
         ...notice,
         userId: contact.user_id,
         link,
-        params: { ...tag, ...wording.push },
+        params: { ...tag, ...wordingFor(contact).push },
       });
       return null;
     }
     if (!contact.phone) return 'unreachable';
     if (contact.opted_out) return 'opted_out';
     if (!withRoom.includes(contact.phone)) return 'text_limit';
-    const params = { ...tag, ...wording.sms(linkFor(recipient.token)) };
+    const params = { ...tag, ...wordingFor(contact).sms(linkFor(recipient.token)) };
     work.notify({ ...notice, phone: contact.phone, params });
     return null;
   }

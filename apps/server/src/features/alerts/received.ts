@@ -70,7 +70,7 @@ export async function receivedView(
 
 /** Does nothing once the call is over: the caller then shows the all-clear. */
 export async function answerCall(work: Work, contact: KnownContact, answer: Answer) {
-  await lockSender(work, contact.owner_id);
+  const { language } = await lockSender(work, contact.owner_id);
   const { alert, own } = await latestWordTo(work, contact);
   if (!own || !isOpen(work, alert) || own.answer === answer) return;
   await spend(work, ANSWERS, own.id);
@@ -84,7 +84,7 @@ export async function answerCall(work: Work, contact: KnownContact, answer: Answ
   work.notify({
     userId: alert.user_id,
     message: 'alerts:notices.answered',
-    params: { headline: translate(`alerts:answers.${answer}`, { name: own.label }) },
+    params: { headline: translate(language, `alerts:answers.${answer}`, { name: own.label }) },
     aboutUserId: contact.user_id ?? undefined,
     link: `/alerts/${alert.id}`,
     channel: 'alerts',

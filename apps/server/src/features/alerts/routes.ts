@@ -2,6 +2,7 @@ import { alertRoutes } from '@repair/contract/alerts';
 import { networkRoutes } from '@repair/contract/network';
 
 import { loadUser } from '#features/accounts/users';
+import { languageOf } from '#platform/http/language';
 import { sendPage } from '#platform/http/page';
 import type { Feature } from '#platform/registry';
 import { transact } from '#platform/work';
@@ -61,9 +62,10 @@ const answering: Feature = ({ context, route }) => {
     }),
   );
 
-  route(alertRoutes.page, async ({ params, reply }) => {
+  route(alertRoutes.page, async ({ params, request, reply }) => {
     const contact = await contactWithLink(context, params.token);
-    return sendPage(reply, answerPage(context, await receivedView(context, contact), contact));
+    const alert = await receivedView(context, contact);
+    return sendPage(reply, answerPage(context, alert, contact, languageOf(request)));
   });
   route(alertRoutes.submitPage, async ({ params, body, reply }) => {
     await transact(context, async (work) => {

@@ -4,7 +4,7 @@ import { recordSupportAction } from '#features/support-items/actions';
 import { closeSupportItems, openSupportItem } from '#features/support-items/items';
 import { addSeconds, MINUTE } from '#platform/clock';
 import { maskContacts } from '#platform/masking/mask-contacts';
-import { translate } from '#platform/texts';
+import type { Phrase } from '#platform/texts';
 import type { Work } from '#platform/work';
 
 import type { Membership } from './membership';
@@ -42,10 +42,10 @@ async function push(work: Work, sender: Membership, row: NamedMessageRow) {
     .where('thread_id', '=', row.thread_id)
     .where('read_at', '>', addSeconds(work.now, -LIKELY_LOOKING_SECONDS))
     .executeTakeFirst();
-  const name =
+  const name: Phrase | string =
     sender.side === 'agent'
-      ? translate('chat:senders.support')
-      : maskContacts(row.sender_name) || translate('chat:senders.unnamed');
+      ? { key: 'chat:senders.support' }
+      : maskContacts(row.sender_name) || { key: 'chat:senders.unnamed' };
   work.notify({
     userId,
     message: row.body ? 'chat:notices.text' : 'chat:notices.photo',

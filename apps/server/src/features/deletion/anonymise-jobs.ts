@@ -1,8 +1,9 @@
 import { sql } from 'kysely';
 
 import { recountRating } from '#features/reviews/rating';
-import { translate } from '#platform/texts';
 import type { Work } from '#platform/work';
+
+import { erasedLabel } from './erased-label';
 
 const among = (ids: string[]) => sql<string>`any(${ids})`;
 
@@ -16,7 +17,7 @@ async function anonymiseOwnRequests({ db }: Work, userId: string) {
     .updateTable('requests')
     .set({
       description: '',
-      address: translate('deletion:erased.address'),
+      address: erasedLabel('address', sql.ref('requests.technician_id')),
       precision: 'address',
       access_details: '',
       lat: 0,

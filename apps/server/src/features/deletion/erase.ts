@@ -4,12 +4,12 @@ import { sql } from 'kysely';
 import { lockSender } from '#features/alerts/basics';
 import { addSeconds, HOUR } from '#platform/clock';
 import { handleDueRows, type Sweep, SWEEP_BATCH } from '#platform/deadlines';
-import { translate } from '#platform/texts';
 import type { Work } from '#platform/work';
 
 import { anonymiseJobs } from './anonymise-jobs';
 import { withdrawUser } from './close-account';
 import { eraseChatsAndPhotos } from './erase-chats';
+import { erasedLabel } from './erased-label';
 import { discardFiles } from './stray-files';
 
 /** On site, unpaid, disputed, or with a payment or refund that is still being followed. */
@@ -24,6 +24,12 @@ async function hasUnsettledJob({ db }: Work, userId: string) {
     limit 1`.execute(db);
   return rows.length > 0;
 }
+
+const otherSideOfLatestJob = (userId: string) => sql`(
+  select case when requester_id = ${userId} then technician_id else requester_id end from requests
+  where (requester_id = ${userId} or technician_id = ${userId}) and technician_id is not null
+  order by created_at desc limit 1
+)`;
 
 /** The rows of `users` and `technicians` stay, empty, because other people's jobs point to them. */
 async function eraseProfile(work: Work, userId: string) {
@@ -45,7 +51,7 @@ async function eraseProfile(work: Work, userId: string) {
     .execute();
   await db
     .updateTable('users')
-    .set({ display_name: translate('deletion:erased.name'), address: '' })
+    .set({ display_name: erasedLabel('name', otherSideOfLatestJob(userId)), address: '' })
     .where('id', '=', userId)
     .execute();
 }

@@ -4,8 +4,9 @@ import type { UserRow } from '#features/accounts/tables';
 import { lockSender, refresh } from '#features/alerts/basics';
 import { contactsOf, contactsThatAre } from '#features/alerts/contacts';
 import { withdrawNotices } from '#features/alerts/deliveries';
-import { translate } from '#platform/texts';
 import type { Work } from '#platform/work';
+
+import { erasedLabel } from './erased-label';
 
 /** Each owner is told, since they count on that contact to hear a call for help. */
 export async function leaveOtherNetworks(work: Work, user: UserRow) {
@@ -21,8 +22,8 @@ export async function leaveOtherNetworks(work: Work, user: UserRow) {
       delete from network_contacts where contact_user_id = ${user.id} or phone = ${user.phone}
       returning id, owner_id
     ), relabelled as (
-      update alert_recipients set label = ${translate('deletion:erased.contact')}
-      where contact_id in (select id from entries)
+      update alert_recipients set label = ${erasedLabel('contact', sql.ref('entries.owner_id'))}
+      from entries where contact_id = entries.id
     )
     select owner_id from entries`.execute(work.db);
   await work.db.deleteFrom('network_departures').where('member_id', '=', user.id).execute();

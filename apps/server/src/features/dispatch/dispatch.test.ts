@@ -156,7 +156,7 @@ test('an offer notice is retried while the offer lasts, and dropped once it has 
   await world.advance(30);
   await world.advance(0);
   const told = technicians.map(({ id, phone }) => [id, phone].flatMap(notifier.textsTo));
-  expect(told).toEqual([[], [], [saying('New job offer'), saying('3 km away')]]);
+  expect(told).toEqual([[], [], [saying('New job offer'), saying('1.9 mi away')]]);
 });
 
 test.runIf(POSTGRES_URL)(

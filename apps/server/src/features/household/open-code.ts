@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { createBatcher, inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
+import { languageOf } from '#platform/http/language';
 import { sendPage } from '#platform/http/page';
 import type { Call } from '#platform/http/routes';
 import { spend } from '#platform/limits';
@@ -28,13 +29,14 @@ export function createCodeOpener(context: Context, onScan: (home: HouseholdRow) 
   const countRead = createReadLimit(context);
 
   return async ({ params, caller, request, reply }: Call<typeof householdRoutes.responder>) => {
+    const language = languageOf(request);
     const home = TOKEN_FORM.test(params.token) && (await findByToken(params.token));
     if (!home) {
       await spend(context, DEAD_CODES_PER_CLIENT, request.ip);
-      return sendPage(reply.status(404), deadCodePage(context.settings));
+      return sendPage(reply.status(404), deadCodePage(context.settings, language));
     }
     countRead(params.token, request.ip);
     if (request.method === 'GET' && caller?.id !== home.owner_id) onScan(home);
-    return sendPage(reply, responderPage(context.settings, publicView(home)));
+    return sendPage(reply, responderPage(context.settings, publicView(home), language));
   };
 }

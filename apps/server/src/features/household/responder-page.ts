@@ -1,9 +1,10 @@
 import type { Person } from '@repair/contract/household-facts';
 import { type Html, html } from '@repair/contract/html';
+import type { Language } from '@repair/contract/languages';
 
 import type { Page } from '#platform/http/page';
 import type { Settings } from '#platform/settings';
-import { translate } from '#platform/texts';
+import { type Say, textsUnder } from '#platform/texts';
 
 import type { PublicView } from './views';
 
@@ -23,10 +24,7 @@ h3{margin:.625rem 0 0;font-size:1.125rem;font-weight:500}
 h2+h3{margin:0}
 footer p{margin:.25rem 0;color:var(--muted);font-size:1rem}`;
 
-const say = (key: string, values?: Record<string, unknown>) =>
-  translate(`household:${key}`, values);
-
-function nameAndAge({ name, ageBand }: Person) {
+function nameAndAge(say: Say, { name, ageBand }: Person) {
   const age = ageBand && say(`age_bands.${ageBand}`);
   return name ? html`<bdi>${name}</bdi>${age && html` <span>· ${age}</span>`}` : age;
 }
@@ -37,19 +35,16 @@ const typed = (text: string) => html`<p dir="auto">${text}</p>`;
 const section = (kind: string, title: string, lines: Html[]) =>
   lines.length > 0 && html`<section class="${kind}"><h2>${title}</h2>${lines}</section>`;
 
-const note = (kind: string, text: string | undefined) =>
-  section(kind, say(`page.${kind}`), text ? [typed(text)] : []);
-
-function medicalNotes(people: Person[]) {
+function medicalNotes(say: Say, people: Person[]) {
   const lines = people.flatMap((person) => {
-    const whose = nameAndAge(person);
+    const whose = nameAndAge(say, person);
     return person.medical ? html`${whose && html`<h3>${whose}</h3>`}${typed(person.medical)}` : [];
   });
   return section('medical', say('page.medical'), lines);
 }
 
-function occupants(people: Person[]) {
-  const lines = people.flatMap((person) => nameAndAge(person) ?? []);
+function occupants(say: Say, people: Person[]) {
+  const lines = people.flatMap((person) => nameAndAge(say, person) ?? []);
   const title = say('page.people', { count: lines.length });
   return section(
     'people',
@@ -58,12 +53,15 @@ function occupants(people: Person[]) {
   );
 }
 
-export function responderPage({ demo }: Settings, home: PublicView): Page {
+export function responderPage({ demo }: Settings, home: PublicView, language: Language): Page {
+  const say = textsUnder(language, 'household:');
+  const note = (kind: string, text: string | undefined) =>
+    section(kind, say(`page.${kind}`), text ? [typed(text)] : []);
   const title = say('page.title');
   const sections = [
-    medicalNotes(home.people),
+    medicalNotes(say, home.people),
     note('hazards', home.hazards),
-    occupants(home.people),
+    occupants(say, home.people),
     note('pets', home.pets),
     note('shutoffs', home.shutoffs),
     note('access_note', home.accessNote),
@@ -75,13 +73,17 @@ export function responderPage({ demo }: Settings, home: PublicView): Page {
   ];
   // prettier-ignore
   const body = html`<h1>${title}</h1>${sections.some(Boolean) ? sections : html`<p>${say('page.nothing_shared')}</p>`}<footer><p>${marks.filter(Boolean).join(' · ')}</p><p>${say('page.caution')}</p></footer>`;
-  return { title, demo, styles: STYLES, body };
+  return { language, title, demo, styles: STYLES, body };
 }
 
 /** The same for a revoked, a deleted and an unknown code. */
-export function deadCodePage({ demo, emergencyNumber: number }: Settings): Page {
+export function deadCodePage(
+  { demo, emergencyNumber: number }: Settings,
+  language: Language,
+): Page {
+  const say = textsUnder(language, 'household:');
   const title = say('dead_code.title');
   // prettier-ignore
   const body = html`<h1>${title}</h1><p>${say('dead_code.message')}</p><a class="button danger" href="tel:${number}">${say('dead_code.call', { number })}</a>`;
-  return { title, demo, body };
+  return { language, title, demo, body };
 }

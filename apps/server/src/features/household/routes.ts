@@ -2,6 +2,7 @@ import { householdRoutes } from '@repair/contract/household';
 
 import type { Caller } from '#platform/context';
 import { found } from '#platform/errors';
+import { languageOf } from '#platform/http/language';
 import { renderPage } from '#platform/http/page';
 import { spend } from '#platform/limits';
 import type { Feature } from '#platform/registry';
@@ -38,9 +39,10 @@ export const household: Feature = ({ context, route, sweep }) => {
   route(householdRoutes.regenerateQr, ({ caller }) => apply(caller, revokeQrCode));
   route(householdRoutes.confirmSticker, ({ caller }) => apply(caller, confirmSticker));
 
-  route(householdRoutes.preview, async ({ caller }) => {
+  route(householdRoutes.preview, async ({ caller, request }) => {
     const home = await loadHousehold(context, caller.id);
-    return { html: renderPage(responderPage(context.settings, publicView(home))) };
+    const page = responderPage(context.settings, publicView(home), languageOf(request));
+    return { html: renderPage(page) };
   });
   route(householdRoutes.responder, createCodeOpener(context, scans.add));
 

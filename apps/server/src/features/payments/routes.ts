@@ -1,6 +1,7 @@
 import { html } from '@repair/contract/html';
 import { paymentRoutes } from '@repair/contract/payments';
 
+import { languageOf } from '#platform/http/language';
 import { sendPage } from '#platform/http/page';
 import type { Feature } from '#platform/registry';
 import { translate } from '#platform/texts';
@@ -31,13 +32,16 @@ export const payments: Feature = ({ context, route, sweep }) => {
 
   route(paymentRoutes.callback, ({ params }) => promptCheck(context, params.id));
 
-  route(paymentRoutes.returnPage, async ({ params, reply }) => {
-    const title = translate(`payments:return_page.${await promptCheck(context, params.id)}`);
+  route(paymentRoutes.returnPage, async ({ params, request, reply }) => {
+    const language = languageOf(request);
+    const status = await promptCheck(context, params.id);
+    const title = translate(language, `payments:return_page.${status}`);
     return sendPage(reply, {
+      language,
       title,
       demo: context.settings.demo,
       body: html`<h1>${title}</h1>
-        <p>${translate('payments:return_page.go_back')}</p>`,
+        <p>${translate(language, 'payments:return_page.go_back')}</p>`,
     });
   });
 

@@ -1,3 +1,4 @@
+import { DEFAULT_LANGUAGE } from '@repair/contract/languages';
 import { sql } from 'kysely';
 
 import type { Database } from '#platform/database/tables';
@@ -28,9 +29,9 @@ const BATCH_ROWS = 2000;
 
 export const describeSkipped = ({ skipped }: ImportReport) =>
   [...skipped].map(([reason, rows]) =>
-    translate('places:import.skipped', {
+    translate(DEFAULT_LANGUAGE, 'places:import.skipped', {
       ...rows,
-      reason: translate(`places:import.reasons.${reason}`),
+      reason: translate(DEFAULT_LANGUAGE, `places:import.reasons.${reason}`),
     }),
   );
 
@@ -64,7 +65,10 @@ export async function importAddresses(
     await flush();
     if (report.added + report.repeated === 0) {
       throw new SetupError(
-        [translate('places:import.nothing_usable'), ...describeSkipped(report)].join('\n'),
+        [
+          translate(DEFAULT_LANGUAGE, 'places:import.nothing_usable'),
+          ...describeSkipped(report),
+        ].join('\n'),
       );
     }
   });

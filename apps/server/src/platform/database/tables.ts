@@ -1,3 +1,4 @@
+import type { Language } from '@repair/contract/languages';
 import type { NoticeChannel } from '@repair/contract/socket';
 import type { ColumnType, Generated, Kysely } from 'kysely';
 
@@ -21,6 +22,8 @@ export interface OutboxTable {
   about_user_id: string | null;
   message: string;
   params: Json<Record<string, unknown>>;
+  /** Null for the recipient's own. */
+  language: Language | null;
   link: string | null;
   notice_channel: NoticeChannel;
   topic: string | null;

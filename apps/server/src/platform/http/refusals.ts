@@ -4,6 +4,7 @@ import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 
 import { Refusal } from '../errors';
+import { languageOf } from './language';
 import { sendPage } from './page';
 
 const KIND_BY_STATUS: Record<number, ErrorKind> = {
@@ -39,10 +40,12 @@ function prepare(reply: FastifyReply, { kind, details }: Refusal) {
 }
 
 export const sendRefusal = (reply: FastifyReply, refusal: Refusal) =>
-  prepare(reply, refusal).type('application/json').send(refusal.toBody());
+  prepare(reply, refusal)
+    .type('application/json')
+    .send(refusal.toBody(languageOf(reply.request)));
 
-export const sendRefusalPage = (reply: FastifyReply, refusal: Refusal) =>
-  sendPage(prepare(reply, refusal), {
-    title: refusal.message,
-    body: html`<h1>${refusal.message}</h1>`,
-  });
+export function sendRefusalPage(reply: FastifyReply, refusal: Refusal) {
+  const language = languageOf(reply.request);
+  const title = refusal.messageIn(language);
+  return sendPage(prepare(reply, refusal), { language, title, body: html`<h1>${title}</h1>` });
+}

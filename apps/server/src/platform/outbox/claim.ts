@@ -1,4 +1,5 @@
 import type { Device } from '@repair/contract/accounts';
+import type { Language } from '@repair/contract/languages';
 import { type Selectable, sql } from 'kysely';
 
 import { addSeconds } from '../clock';
@@ -9,7 +10,11 @@ import type { Lane } from './queue';
 /** A row whose process died while sending it is tried again after this long. */
 const LEASE_SECONDS = 20;
 
-export type Claimed = Selectable<OutboxTable> & { devices: Device[]; push_opt_in: boolean | null };
+export type Claimed = Selectable<OutboxTable> & {
+  devices: Device[];
+  push_opt_in: boolean | null;
+  account_language: Language | null;
+};
 
 /** Takes only each recipient's oldest row in the lane, so that their notices keep their order. */
 export async function claim({ db, clock }: Context, lane: Lane, limit: number) {
@@ -33,6 +38,8 @@ export async function claim({ db, clock }: Context, lane: Lane, limit: number) {
     ))
     returning *,
       (select push_opt_in from users where id = outbox.user_id),
+      case when user_id is null then (select language from users where phone = outbox.recipient)
+        else (select language from users where id = outbox.user_id) end as account_language,
       (
         select coalesce(json_agg(json_build_object('pushToken', push_token, 'platform', platform)), '[]')
         from devices where user_id = outbox.user_id

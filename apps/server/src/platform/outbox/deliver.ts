@@ -1,3 +1,5 @@
+import { DEFAULT_LANGUAGE } from '@repair/contract/languages';
+
 import type { SendResult } from '#providers/notifier';
 
 import { addSeconds } from '../clock';
@@ -5,6 +7,7 @@ import type { Context } from '../context';
 import { hasRoomForText } from '../text-cap';
 import { translate } from '../texts';
 import type { Claimed } from './claim';
+import { forSms } from './sms-alphabet';
 
 const SEND_TIMEOUT_MS = 10_000;
 const RETRY_AFTER_SECONDS = [1, 3, 10, 30, 60, 120, 300];
@@ -18,13 +21,15 @@ export interface Attempt {
 }
 
 function send({ providers: { notifier }, settings }: Context, row: Claimed) {
-  const values = { emergency: settings.emergencyNumber, ...row.params };
+  const language = row.language ?? row.account_language ?? DEFAULT_LANGUAGE;
+  const values = { emergency: settings.emergencyNumber, country: settings.country, ...row.params };
   const text = (...parts: string[]) =>
     translate(
+      language,
       parts.map((part) => `${row.message}.${part}`),
       values,
     );
-  if (row.channel === 'sms') return notifier.sendSms(row.recipient, text('sms', 'body'));
+  if (row.channel === 'sms') return notifier.sendSms(row.recipient, forSms(text('sms', 'body')));
   return notifier.sendPush(row.recipient, text('title'), text('body'), {
     id: row.notice_id,
     devices: row.devices,

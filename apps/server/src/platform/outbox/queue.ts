@@ -1,3 +1,4 @@
+import type { Language } from '@repair/contract/languages';
 import type { NoticeChannel } from '@repair/contract/socket';
 import { sql } from 'kysely';
 
@@ -21,6 +22,8 @@ export type Notice = Recipient & {
   /** A translation key that holds `title`, `body` and, if a text reads differently, `sms`. */
   message: string;
   params?: Record<string, unknown>;
+  /** In place of the language of the recipient's account, or the default if they have none. */
+  language?: Language;
   /** The app's route that a tap opens. */
   link?: string;
   channel?: NoticeChannel;
@@ -41,15 +44,16 @@ export async function queueNotices(db: Database, now: Date, notices: Notice[]) {
   const { rows } = await sql<Lane>`
     with queued as (insert into outbox (
       notice_id, channel, priority, recipient, user_id, about_user_id, message, params, link,
-      notice_channel, topic, sms_fallback, created_at, expires_at, next_attempt_at
+      notice_channel, topic, sms_fallback, created_at, expires_at, next_attempt_at, language
     )
     select gen_random_uuid(), way.channel, coalesce(n.priority, 'normal'), way.recipient, u.id,
       coalesce(n."aboutUserId", u.id), n.message, coalesce(n.params, '{}'), n.link,
-      coalesce(n.channel, 'updates'), n.topic, way.fallback, due.at, n."expiresAt", due.at
+      coalesce(n.channel, 'updates'), n.topic, way.fallback, due.at, n."expiresAt", due.at,
+      n.language
     from jsonb_to_recordset(${JSON.stringify(numbered)}::jsonb) as n (
       position int, "userId" uuid, phone text, sms text, message text, params jsonb, link text,
       channel text, priority text, "expiresAt" timestamptz, "aboutUserId" uuid, topic text,
-      "notBefore" timestamptz
+      "notBefore" timestamptz, language text
     )
     cross join lateral (select coalesce(n."notBefore", ${now}::timestamptz) as at) due
     left join lateral (

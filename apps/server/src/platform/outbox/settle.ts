@@ -29,6 +29,7 @@ export async function settle(work: Work, attempts: Attempt[]) {
       phone,
       message: row.message,
       params: row.params,
+      language: row.language ?? undefined,
       priority: row.priority,
       expiresAt: row.expires_at ?? undefined,
       aboutUserId: row.about_user_id ?? undefined,

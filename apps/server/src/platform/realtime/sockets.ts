@@ -1,12 +1,14 @@
 import { commonErrors } from '@repair/contract/errors';
 import type { Route } from '@repair/contract/route';
 import { type ClientFrame, clientFrame, SIGNED_OUT_CLOSE_CODE } from '@repair/contract/socket';
+import type { FastifyRequest } from 'fastify';
 import type { RawData, WebSocket } from 'ws';
 
 import { createCallLimit, WRITES_PER_MINUTE } from '../call-limit';
 import type { Authenticate, Caller, Context } from '../context';
 import { checkInput, Refusal } from '../errors';
 import { admit } from '../http/access';
+import { languageOf } from '../http/language';
 import { toRefusal } from '../http/refusals';
 import { dropIfNotReading, sendFrame, trackConnections } from './connections';
 
@@ -59,7 +61,8 @@ export function createSockets(context: Context, authenticate: Authenticate) {
     });
   }
 
-  function accept(socket: WebSocket) {
+  function accept(socket: WebSocket, upgrade: FastifyRequest) {
+    const language = languageOf(upgrade);
     const signInTimer = setTimeout(() => socket.terminate(), SIGN_IN_WITHIN_MS);
     let token: string | undefined;
     let queue = Promise.resolve();
@@ -90,9 +93,15 @@ export function createSockets(context: Context, authenticate: Authenticate) {
       try {
         await handle((frame = parseFrame(data)));
       } catch (error) {
-        const { kind, message } = toRefusal(error, context.log);
+        const refusal = toRefusal(error, context.log);
+        const { kind } = refusal;
         const id = frame && 'id' in frame ? frame.id : undefined;
-        sendFrame(socket, { type: 'error', code: kind.code, message, id });
+        sendFrame(socket, {
+          type: 'error',
+          code: kind.code,
+          message: refusal.messageIn(language),
+          id,
+        });
         if (kind === commonErrors.signed_out) socket.close(SIGNED_OUT_CLOSE_CODE);
         // It could not be signed in just now; closing tells the client to try again.
         else if (frame?.type === 'auth' && token === undefined) socket.close();

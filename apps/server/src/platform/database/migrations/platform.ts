@@ -19,6 +19,7 @@ export const platform = /* sql */ `
     about_user_id uuid,
     message text not null,
     params jsonb not null,
+    language text,
     link text,
     notice_channel text not null,
     topic text,
