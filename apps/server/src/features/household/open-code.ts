@@ -3,6 +3,7 @@ import { sql } from 'kysely';
 
 import { createBatcher, inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
+import { clientAddressOf } from '#platform/http/client-address';
 import { languageOf } from '#platform/http/language';
 import { sendPage } from '#platform/http/page';
 import type { Call } from '#platform/http/routes';
@@ -32,10 +33,10 @@ export function createCodeOpener(context: Context, onScan: (home: HouseholdRow) 
     const language = languageOf(request);
     const home = TOKEN_FORM.test(params.token) && (await findByToken(params.token));
     if (!home) {
-      await spend(context, DEAD_CODES_PER_CLIENT, request.ip);
+      await spend(context, DEAD_CODES_PER_CLIENT, clientAddressOf(request));
       return sendPage(reply.status(404), deadCodePage(context.settings, language));
     }
-    countRead(params.token, request.ip);
+    countRead(params.token, clientAddressOf(request));
     if (request.method === 'GET' && caller?.id !== home.owner_id) onScan(home);
     return sendPage(reply, responderPage(context.settings, publicView(home), language));
   };
