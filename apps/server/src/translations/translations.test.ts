@@ -50,7 +50,7 @@ test('errors, pages and a sign-in code follow the language of the request', asyn
   socket.close();
 
   await world.stranger.call(accountRoutes.startSignIn, { body: ada.user, ...IN_SPANISH });
-  expect(await textsTo(ada.phone)).toEqual([expect.stringMatching(/^\d{6} es su código para/)]);
+  expect(await textsTo(ada.phone)).toEqual([expect.stringMatching(/^\d{6} es su código de/)]);
 
   const occupants = [{ label: 'Rosa', ageBand: 'senior' }, { label: 'Ben' }];
   const { qrUrl } = await ada.call(householdRoutes.save, {
