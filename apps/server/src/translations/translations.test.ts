@@ -52,7 +52,10 @@ test('errors, pages and a sign-in code follow the language of the request', asyn
   await world.stranger.call(accountRoutes.startSignIn, { body: ada.user, ...IN_SPANISH });
   expect(await textsTo(ada.phone)).toEqual([expect.stringMatching(/^\d{6} es su código de/)]);
 
-  const occupants = [{ label: 'Rosa', ageBand: 'senior' }, { label: 'Ben' }];
+  const occupants = [
+    { label: 'Rosa', ageBand: 'senior' },
+    { label: 'Ben', ageBand: 'child' },
+  ];
   const { qrUrl } = await ada.call(householdRoutes.save, {
     body: { address: ADDRESS, ...HOME, occupants },
   });
