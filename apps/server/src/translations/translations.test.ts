@@ -1,11 +1,13 @@
 import { accountRoutes } from '@repair/contract/accounts';
 import { alertRoutes } from '@repair/contract/alerts';
 import { chatRoutes } from '@repair/contract/chat';
+import { deletionRoutes } from '@repair/contract/deletion';
 import { householdRoutes } from '@repair/contract/household';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { expect, test } from 'vitest';
 
-import { addContact, family, linkIn, sendAlert } from '#testing/alerts';
+import { DAY } from '#platform/clock';
+import { addContact, family, linkIn, readAlert, sendAlert } from '#testing/alerts';
 import { scriptedNotifier } from '#testing/scripted-notifier';
 import { openSocket } from '#testing/socket-client';
 import { useTestServer } from '#testing/test-server';
@@ -61,7 +63,7 @@ test('errors, pages and a sign-in code follow the language of the request', asyn
   });
   const page = async (path) => (await world.stranger.fetch(path, IN_SPANISH)).text;
   expect(await page(qrUrl)).toMatch(
-    /lang="es".*Aquí viven 2 personas.*Persona mayor.*Actualizado el 6 de enero de 2027/,
+    /lang="es".*Aquí viven 2 personas.*Adulto mayor.*Actualizado el 6 de enero de 2027/,
   );
   expect((await world.stranger.fetch(qrUrl)).text).toMatch(/lang="en".*2 people live here/);
   expect(await page(`/responder/${'A'.repeat(22)}`)).toMatch(/lang="es".*llame al 911/);
@@ -110,4 +112,21 @@ test("a notice is in its reader's language, with the country's unit of distance"
   expect(notifier.textsTo(tom.id)).toContainEqual(offer);
   expect(notifier.textsTo(tom.phone)).toContainEqual(offer);
   expect(notifier.textsTo(ada.id)).toContain('Soporte\nDiga');
+});
+
+test('what stands in for erased details is in the language of whoever is left to read it', async () => {
+  const { id, requester, technician } = await world.job({ status: 'completed' });
+  await speakSpanish(technician);
+  await addContact(technician, 'Ada', requester.phone);
+  const alert = await sendAlert(technician, 'safe');
+  await requester.call(deletionRoutes.deleteMe);
+  expect(JSON.stringify(await readAlert(technician, alert))).toContain('Contacto anterior');
+  await world.advance(30 * DAY);
+
+  const stored = (table, column, key, value) =>
+    world.db.selectFrom(table).select(`${column} as text`).where(key, '=', value).execute();
+  expect([
+    ...(await stored('users', 'display_name', 'id', requester.id)),
+    ...(await stored('requests', 'address', 'id', id)),
+  ]).toEqual([{ text: 'Cuenta eliminada' }, { text: 'Dirección borrada' }]);
 });
