@@ -63,11 +63,11 @@ test('errors, pages and a sign-in code follow the language of the request', asyn
   });
   const page = async (path) => (await world.stranger.fetch(path, IN_SPANISH)).text;
   expect(await page(qrUrl)).toMatch(
-    /lang="es".*Aquí viven 2 personas.*Adulto mayor.*Actualizado el 6 de enero de 2027/,
+    /lang="es".*Aquí viven 2 personas.*Adulto mayor.*Actualizado el 6 de enero de 2027/s,
   );
-  expect((await world.stranger.fetch(qrUrl)).text).toMatch(/lang="en".*2 people live here/);
-  expect(await page(`/responder/${'A'.repeat(22)}`)).toMatch(/lang="es".*llame al 911/);
-  expect(await page(`/a/${'A'.repeat(20)}`)).toMatch(/lang="es".*Este enlace ya no está activo/);
+  expect((await world.stranger.fetch(qrUrl)).text).toMatch(/lang="en".*2 people live here/s);
+  expect(await page(`/responder/${'A'.repeat(22)}`)).toMatch(/lang="es".*llame al 911/s);
+  expect(await page(`/a/${'A'.repeat(20)}`)).toMatch(/lang="es".*Este enlace ya no está activo/s);
 });
 
 test("an alert is in each contact's language, or its sender's if they have no account", async () => {
