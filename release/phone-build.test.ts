@@ -70,6 +70,8 @@ function prebuild(files, env) {
   expect(asked.map((tag) => /permission\.(\w+)/.exec(tag)[1]).sort()).toEqual(ANDROID_PERMISSIONS);
   const purposes = Object.entries(info).filter(([key]) => key.endsWith('UsageDescription'));
   expect(Object.fromEntries(purposes)).toEqual(IOS_PURPOSES);
+  const spanish = read(`ios/${name}/Supporting/es.lproj/InfoPlist.strings`);
+  expect(spanish.match(/\w+UsageDescription/g).sort()).toEqual(Object.keys(IOS_PURPOSES));
   expect(info.UIBackgroundModes).toContain('location');
   expect(manifest).toContain('android:allowBackup="false"');
   expect(readdirSync(`${app}/android/app/src/main/res`, { recursive: true }).join()).toMatch(

@@ -56,7 +56,9 @@ const config: ExpoConfig = {
   version,
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
+  locales: { es: './src/translations/es/native.json' },
   ios: {
+    infoPlist: { CFBundleAllowMixedLocalizations: true },
     bundleIdentifier: appId,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
