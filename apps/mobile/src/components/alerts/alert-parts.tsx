@@ -40,9 +40,9 @@ export function AlertHead({ alert, title, ageSeconds, children }: AlertHeadProps
   const tone = alert.status === 'safe' || alert.open ? look.tone : 'primary';
   return (
     <Card tone={tone}>
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <IconDisc solid as={look.icon} tone={tone} size={48} />
-        <View className="flex-1">
+        <View className="shrink grow basis-[10rem]">
           <Heading size="lg" tone={tone}>
             {title}
           </Heading>

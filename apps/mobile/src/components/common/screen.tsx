@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { WorkAlert } from '@/components/technician/work-alert';
 import { AboveKeyboard } from '@/components/ui/keyboard';
+import { CappedText } from '@/components/ui/text';
 import { setPageTitle } from '@/lib/page-title';
 
 import { DemoNotice, OfflineBanner } from './notices';
@@ -81,7 +82,9 @@ export function Screen({
           )}
           {footer ? (
             <View className="border-t border-line bg-card">
-              <View className={cn(column, 'gap-2 px-4 py-3', footerClassName)}>{footer}</View>
+              <View className={cn(column, 'gap-2 px-4 py-3', footerClassName)}>
+                <CappedText value>{footer}</CappedText>
+              </View>
             </View>
           ) : null}
         </View>

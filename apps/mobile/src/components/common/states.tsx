@@ -1,11 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { errorMessage } from '@/api/api-error';
+import { ApiError, errorMessage } from '@/api/api-error';
 import { Button } from '@/components/ui/button';
 import { IconDisc } from '@/components/ui/icon';
 import { Spinner } from '@/components/ui/spinner';
@@ -39,13 +40,20 @@ export function EmptyState({ icon, title, message, tone, action, testID }: Empty
 
 export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
+  const isFinal = error instanceof ApiError && (error.status === 403 || error.status === 404);
   return (
     <EmptyState
       icon={CircleAlert}
       tone="danger"
       title={t('load_failed')}
       message={errorMessage(error)}
-      action={<Button label={t('actions.retry')} variant="outline" onPress={onRetry} />}
+      action={
+        isFinal ? (
+          <Button label={t('actions.go_home')} onPress={() => router.replace('/')} />
+        ) : (
+          <Button label={t('actions.retry')} variant="outline" onPress={onRetry} />
+        )
+      }
     />
   );
 }

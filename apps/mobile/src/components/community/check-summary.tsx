@@ -48,16 +48,18 @@ export function CheckSummary({ check, readOnly }: { check: SafetyCheck; readOnly
   const [ending, setEnding] = useState(false);
   return (
     <Card>
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row">
         <RowText
           label={t('check.title')}
           hint={t('check.started', { when: formatWhen(check.startedAt) })}
-        />
-        <Button
-          label={t('check.end.confirm')}
-          variant="outline"
-          disabled={readOnly}
-          onPress={() => setEnding(true)}
+          aside={
+            <Button
+              label={t('check.end.confirm')}
+              variant="outline"
+              disabled={readOnly}
+              onPress={() => setEnding(true)}
+            />
+          }
         />
       </View>
       <View role="status" className="flex-row flex-wrap gap-2">
@@ -69,7 +71,7 @@ export function CheckSummary({ check, readOnly }: { check: SafetyCheck; readOnly
               accessible
               testID={`count-${reply}`}
               className={cn(
-                'grow basis-[5rem] items-center rounded-lg p-2',
+                'grow basis-[4.5rem] items-center rounded-lg p-2',
                 toneClasses[tone].wash,
               )}
             >

@@ -55,13 +55,15 @@ function Shop({ overview: { subscription, unfinishedWork } }: { overview: PlanOv
       footer={
         <>
           <ErrorBanner message={purchase.failure} />
-          <Button
-            label={t(isHeld ? 'plan.held' : `plan.buy.${chosen}`)}
-            size="lg"
-            disabled={isHeld || unfinishedWork}
-            busy={purchase.buying}
-            onPress={() => purchase.buy(chosen)}
-          />
+          {isHeld ? null : (
+            <Button
+              label={t(`plan.buy.${chosen}`)}
+              size="lg"
+              disabled={unfinishedWork}
+              busy={purchase.buying}
+              onPress={() => purchase.buy(chosen)}
+            />
+          )}
           <Button
             label={t('plan.restore')}
             variant="link"

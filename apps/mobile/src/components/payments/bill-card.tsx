@@ -43,8 +43,8 @@ export function BillCard({ bill }: { bill: Bill }) {
       </View>
       <Divider />
       {amount.lines.map(({ label, amountMinor }, index) => (
-        <View accessible key={index} className="flex-row gap-4">
-          <Text className="min-w-0 flex-1">{label || t('unnamed_line')}</Text>
+        <View accessible key={index} className="flex-row flex-wrap gap-x-4">
+          <Text className="min-w-0 shrink grow basis-[7rem]">{label || t('unnamed_line')}</Text>
           <Text tone="heading" className="font-medium">
             {money(amountMinor)}
           </Text>

@@ -32,10 +32,10 @@ export function LabelledValue({
           inline ? 'flex-row flex-wrap items-center justify-between gap-x-3' : 'gap-0.5',
         )}
       >
-        <Text variant="small" className="shrink">
+        <Text variant="small" className="max-w-full">
           {label}
         </Text>
-        <Text tone="heading" className="shrink font-medium">
+        <Text tone="heading" className="max-w-full font-medium">
           {value}
         </Text>
       </View>

@@ -33,13 +33,21 @@ export function ListRow(props: ListRowProps) {
   const content = (
     <>
       {icon ? <Icon as={icon} tone={tone ?? 'muted'} /> : leading}
-      <RowText label={label} hint={hint} tone={tone} />
-      {value ? (
-        <Text tone="muted" className="max-w-[45%] text-right">
-          {value}
-        </Text>
-      ) : null}
-      {trailing ? <View className="max-w-[45%]">{trailing}</View> : null}
+      <RowText
+        label={label}
+        hint={hint}
+        tone={tone}
+        aside={
+          <>
+            {value ? (
+              <Text tone="muted" className="max-w-full">
+                {value}
+              </Text>
+            ) : null}
+            {trailing ? <View className="max-w-full">{trailing}</View> : null}
+          </>
+        }
+      />
     </>
   );
 

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ActionSheet } from './action-sheet';
 import { IconButton } from './icon-button';
-import { Heading } from './text';
+import { CappedText, Heading } from './text';
 
 export interface SheetProps {
   open: boolean;
@@ -52,7 +52,11 @@ export function Sheet({ open, onClose, title, children, footer, holdOpen, testID
         >
           {children}
         </ScrollView>
-        {footer ? <View className="gap-3 px-5 pb-4 pt-1">{footer}</View> : null}
+        {footer ? (
+          <View className="gap-3 px-5 pb-4 pt-1">
+            <CappedText value>{footer}</CappedText>
+          </View>
+        ) : null}
         <View style={{ height: insets.bottom }} />
       </ActionSheet.Content>
     </ActionSheet>

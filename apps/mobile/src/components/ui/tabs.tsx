@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { CountBadge, useCountedLabel } from './count-badge';
 import { Tappable } from './tappable';
@@ -20,7 +20,7 @@ interface TabsProps<Key> {
   className?: string;
 }
 
-/** Underlined tabs within a screen. They scroll sideways when they do not fit. */
+/** Underlined tabs within a screen. They wrap when they do not fit, so none is hidden. */
 export function Tabs<Key extends string>({
   label,
   tabs,
@@ -29,23 +29,19 @@ export function Tabs<Key extends string>({
   className,
 }: TabsProps<Key>) {
   return (
-    <View className={cn('border-b border-line', className)}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
-      >
-        <View role="tablist" aria-label={label} className="grow flex-row">
-          {tabs.map((tab) => (
-            <Tab
-              key={tab.key}
-              tab={tab}
-              selected={tab.key === value}
-              onPress={() => onChange(tab.key)}
-            />
-          ))}
-        </View>
-      </ScrollView>
+    <View
+      role="tablist"
+      aria-label={label}
+      className={cn('flex-row flex-wrap border-b border-line', className)}
+    >
+      {tabs.map((tab) => (
+        <Tab
+          key={tab.key}
+          tab={tab}
+          selected={tab.key === value}
+          onPress={() => onChange(tab.key)}
+        />
+      ))}
     </View>
   );
 }
@@ -68,7 +64,7 @@ function Tab({ tab: { label, count = 0 }, selected, onPress }: TabProps) {
         selected ? 'border-info-ink' : 'border-transparent',
       )}
     >
-      <Text variant="label" tone={selected ? 'info' : 'muted'}>
+      <Text capped variant="label" tone={selected ? 'info' : 'muted'}>
         {label}
       </Text>
       <CountBadge count={count} />

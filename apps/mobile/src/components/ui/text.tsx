@@ -1,4 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { createContext, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type Ink, inks } from './tones';
@@ -11,6 +12,9 @@ const variants = {
   caption: { className: 'text-xs', tone: 'muted' },
 } as const;
 
+/** Caps all the text inside it, as in a footer. */
+export const CappedText = createContext(false);
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof variants;
   tone?: Ink;
@@ -21,10 +25,11 @@ interface TextProps extends NativeTextProps {
 export function Text({ variant = 'body', tone, capped, className, ...props }: TextProps) {
   const look = variants[variant];
   const ink = inks[tone ?? look.tone];
+  const isCapped = use(CappedText) || capped;
   return (
     <NativeText
-      maxFontSizeMultiplier={capped ? 1.3 : undefined}
-      className={cn(look.className, ink.className, capped && 'capped-text', className)}
+      maxFontSizeMultiplier={isCapped ? 1.3 : undefined}
+      className={cn(look.className, ink.className, isCapped && 'capped-text', className)}
       {...props}
     />
   );

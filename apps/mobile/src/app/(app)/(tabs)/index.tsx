@@ -1,3 +1,4 @@
+import { isOpen } from '@repair/contract/request-status';
 import { useTranslation } from 'react-i18next';
 
 import { refreshQueries } from '@/api/query-client';
@@ -15,12 +16,15 @@ import { CalmWelcome } from '@/components/home/calm-welcome';
 import { DraftCard } from '@/components/home/draft-card';
 import { NeedHelpButton } from '@/components/home/need-help-button';
 import { RequestCard } from '@/components/home/request-card';
+import { UnpaidCard } from '@/components/home/unpaid-card';
 import { HouseholdPrompt } from '@/components/household/household-prompt';
 import { useDraft } from '@/stores/draft';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
   const requests = useCurrentRequests().data ?? [];
+  const underWay = requests.filter(({ status }) => isOpen(status));
+  const unpaid = requests.filter(({ status }) => !isOpen(status));
   const draft = useDraft();
 
   return (
@@ -38,11 +42,14 @@ export default function HomeScreen() {
       <CheckCard />
       <OpenAlerts />
       {draft ? <DraftCard draft={draft} /> : null}
-      {requests.map((request) => (
+      {underWay.map((request) => (
         <RequestCard key={request.id} request={request} />
       ))}
       {draft || requests.length > 0 ? null : <CalmWelcome />}
       <SafetyButtons />
+      {unpaid.map((request) => (
+        <UnpaidCard key={request.id} request={request} />
+      ))}
       <HouseholdPrompt />
       <EmergencyDisclaimer />
     </Screen>
