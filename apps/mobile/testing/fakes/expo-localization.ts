@@ -1,2 +1,9 @@
-export const getLocales = () => [{ languageCode: 'en', languageTag: 'en-US', regionCode: 'US' }];
-export const getCalendars = () => [{ uses24hourClock: false, timeZone: 'UTC' }];
+import { resettable } from '../resettable';
+
+export const fakeDevice = resettable(() => ({ locales: ['en-US'] }));
+
+export const getLocales = () =>
+  fakeDevice.locales.map((languageTag) => {
+    const [languageCode, regionCode] = languageTag.split('-');
+    return { languageTag, languageCode, regionCode };
+  });
