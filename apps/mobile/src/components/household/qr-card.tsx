@@ -50,13 +50,13 @@ export function QrCard({ home }: { home: Household }) {
           label={t('share.action')}
           icon={Share2}
           variant="outline"
-          className="grow basis-[7rem]"
+          className="grow basis-[8rem]"
           onPress={() => setSheet('share')}
         />
         <Button
           label={t('print.action')}
           icon={Printer}
-          className="grow basis-[7rem]"
+          className="grow basis-[8rem]"
           onPress={() => setSheet('print')}
         />
       </View>
