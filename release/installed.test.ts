@@ -22,7 +22,12 @@ const env = Object.fromEntries(
 );
 
 const run = async (cwd, program, ...args) =>
-  (await promisify(execFile)(program, args, { cwd, env: { BROTLI_QUALITY: '1', ...env } })).stdout;
+  (
+    await promisify(execFile)(program, args, {
+      cwd,
+      env: { BROTLI_QUALITY: '1', npm_config_fetch_retries: '5', ...env },
+    })
+  ).stdout;
 
 async function packed(folder) {
   await run(ROOT, 'npm', 'pack', '--pack-destination', folder);
