@@ -48,4 +48,3 @@ export const es = {
   tracking,
   validation,
 };
-
