@@ -8,7 +8,7 @@ import typescript from 'typescript-eslint';
 
 const server = 'apps/server/src';
 const app = 'apps/mobile/src';
-const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
+const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**', 'bench/app/**'];
 const features = (...names) => names.map((name) => `features/${name}`);
 
 const serverFloors = [
@@ -87,9 +87,11 @@ export default defineConfig(
           allowTypeImports: true,
         },
         { name: 'date-fns', message: 'Import date-fns/NAME.' },
+        { name: '@shopify/flash-list', message: 'Use LongList.', allowTypeImports: true },
       ],
     },
   },
+  { files: [`${app}/components/ui/long-list.tsx`], rules: { 'no-restricted-imports': 'off' } },
   {
     files: [...tests, 'apps/mobile/**/*.js'],
     rules: {

@@ -1,7 +1,8 @@
 import type { Message } from '@repair/contract/chat';
-import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
+import type { FlashListRef, ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useRef } from 'react';
 
+import { LongList } from '@/components/ui/long-list';
 import type { UnsentItem } from '@/hooks/use-unsent';
 import type { OutgoingMessage } from '@/services/chat';
 import { useUser } from '@/stores/session';
@@ -50,7 +51,7 @@ export function MessageList({ messages, unsent, header }: MessageListProps) {
   const following = useFollowEnd(list, unsent.at(-1)?.id);
 
   return (
-    <FlashList
+    <LongList
       ref={list}
       tabIndex={0}
       data={rows}

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import type { UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,6 +5,7 @@ import { View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field-error';
+import { LongList } from '@/components/ui/long-list';
 
 interface PagedListProps<Item> {
   query: UseInfiniteQueryResult<unknown>;
@@ -34,7 +34,7 @@ export function PagedList<Item extends { id: string }>(props: PagedListProps<Ite
     </View>
   );
   return (
-    <FlashList
+    <LongList
       data={items}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => renderItem(item)}

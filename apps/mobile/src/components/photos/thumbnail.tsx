@@ -1,4 +1,3 @@
-import { Image, type ImageSource } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import X from 'lucide-react-native/icons/x';
 import { type ReactNode, useMemo, useState } from 'react';
@@ -13,8 +12,7 @@ import { keptFileUri } from '@/lib/storage/kept-files';
 import { useIsOnline } from '@/stores/connection';
 
 import { FullScreen } from './full-screen';
-
-const FILL = { width: '100%', height: '100%' } as const;
+import { Picture } from './picture';
 
 interface ThumbnailProps {
   name: string;
@@ -28,23 +26,15 @@ interface ThumbnailProps {
   className: string;
 }
 
-function sourceOf(url?: string | null, file?: string | null): ImageSource | null {
-  // A link's signature changes every hour; the picture does not.
-  if (url) return { uri: absoluteUrl(url), cacheKey: url.split('?')[0] };
-  const uri = file && keptFileUri(file);
-  return uri ? { uri } : null;
-}
-
 /** A small picture that opens at full size. */
 export function Thumbnail({ name, url, file, onRemove, children, className }: ThumbnailProps) {
   const { t } = useTranslation('photos');
-  const source = useMemo(() => sourceOf(url, file), [url, file]);
+  const uri = useMemo(() => (url ? absoluteUrl(url) : file && keptFileUri(file)), [url, file]);
   const [open, setOpen] = useState(false);
   // One that failed is tried again with a new link, or when the connection changes.
   const attempt = `${url ?? file} ${useIsOnline()}`;
   const [failedAttempt, setFailedAttempt] = useState<string>();
-  const isShown = source !== null && failedAttempt !== attempt;
-  const picture = { source, accessibilityLabel: name, cachePolicy: 'memory', style: FILL } as const;
+  const isShown = !!uri && failedAttempt !== attempt;
 
   return (
     <View className={className}>
@@ -54,11 +44,7 @@ export function Thumbnail({ name, url, file, onRemove, children, className }: Th
         className="flex-1 items-center justify-center gap-1 overflow-hidden rounded-[10px] bg-inset"
       >
         {isShown ? (
-          <Image
-            {...picture}
-            recyclingKey={url ?? file}
-            onError={() => setFailedAttempt(attempt)}
-          />
+          <Picture uri={uri} name={name} fit="cover" onError={() => setFailedAttempt(attempt)} />
         ) : (
           <>
             <Icon as={ImageIcon} tone="muted" />
@@ -78,10 +64,10 @@ export function Thumbnail({ name, url, file, onRemove, children, className }: Th
           <IconDisc as={X} size={28} solid />
         </Tappable>
       ) : null}
-      {open ? (
+      {open && uri ? (
         <FullScreen title={name} onClose={() => setOpen(false)}>
           <ScrollView maximumZoomScale={4} contentContainerClassName="flex-1">
-            <Image {...picture} contentFit="contain" />
+            <Picture uri={uri} name={name} fit="contain" />
           </ScrollView>
         </FullScreen>
       ) : null}

@@ -1,6 +1,7 @@
 import { ctx as screens } from 'expo-router/_ctx';
 import { useEffect } from 'react';
 
+import { fetchLongList } from '@/components/ui/long-list.web';
 import { useIsOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 
@@ -11,6 +12,7 @@ async function fetchScreens() {
   const files = screens.keys().sort((first, second) => urgency(second) - urgency(first));
   // One at a time, to leave a weak connection to whatever the user is doing.
   for (const file of files) await screens(file);
+  await fetchLongList();
 }
 
 /** A browser fetches each screen when it is first opened, which is too late once offline. */

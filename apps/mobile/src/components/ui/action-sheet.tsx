@@ -1,35 +1,14 @@
 import { createActionsheet } from '@gluestack-ui/core/actionsheet/creator';
-import type { Ref } from 'react';
-import { Pressable, View, type ViewProps } from 'react-native';
+import { Pressable, View } from 'react-native';
 
-import { AboveKeyboard } from './keyboard';
-
-/** gluestack also passes props meant for a motion library; the modal's own fade is enough here. */
-function Panel(props: ViewProps & { ref?: Ref<View> }) {
-  const { ref, children, className, onLayout, testID } = props;
-  return (
-    <AboveKeyboard>
-      <View pointerEvents="box-none" className="flex-1 items-center justify-end md:justify-center">
-        <View
-          role="dialog"
-          aria-label={props['aria-label']}
-          accessibilityViewIsModal
-          tabIndex={-1}
-          {...{ ref, className, onLayout, testID }}
-        >
-          {children}
-        </View>
-      </View>
-    </AboveKeyboard>
-  );
-}
+import { type ActionSheetProps, sheetClasses, SheetPanel } from './sheet-panel';
 
 const Unused = () => null;
 
-export const ActionSheet = createActionsheet({
+const Overlay = createActionsheet({
   Root: View,
   Backdrop: Pressable,
-  Content: Panel,
+  Content: SheetPanel,
   IndicatorWrapper: View,
   DragIndicator: View,
   Item: Unused,
@@ -41,3 +20,17 @@ export const ActionSheet = createActionsheet({
   SectionList: Unused,
   SectionHeaderText: Unused,
 });
+
+export function ActionSheet({ title, onClose, holdOpen, testID, children }: ActionSheetProps) {
+  return (
+    <Overlay isOpen useRNModal preventScroll closeOnOverlayClick={!holdOpen} onClose={onClose}>
+      <Overlay.Backdrop tabIndex={-1} className={sheetClasses.backdrop} />
+      <Overlay.Content aria-label={title} focusScope={false} testID={testID}>
+        <Overlay.DragIndicatorWrapper className={sheetClasses.grip}>
+          <Overlay.DragIndicator className={sheetClasses.handle} />
+        </Overlay.DragIndicatorWrapper>
+        {children}
+      </Overlay.Content>
+    </Overlay>
+  );
+}

@@ -1,5 +1,4 @@
 import type { Thread } from '@repair/contract/chat';
-import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 
 import { useThreads } from '@/api/threads';
@@ -7,6 +6,7 @@ import { ThreadRow } from '@/components/chat/thread-row';
 import { Screen } from '@/components/common/screen';
 import { QueryView } from '@/components/common/states';
 import { Button } from '@/components/ui/button';
+import { LongList } from '@/components/ui/long-list';
 import { Text } from '@/components/ui/text';
 
 /** A job with nothing said and nobody to say it to would only be clutter. */
@@ -35,7 +35,7 @@ export default function ChatsScreen() {
     <Screen title={t('common:navigation.chats')} scroll={false}>
       <QueryView query={query}>
         {() => (
-          <FlashList
+          <LongList
             data={threads}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <ThreadRow thread={item} />}
