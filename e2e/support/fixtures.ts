@@ -6,7 +6,7 @@ import { HOME } from '@repair/server/testing/world';
 import { watchContext } from './network';
 
 /** Once only, so that a sign-out survives a reload. */
-function plantSession(session) {
+export function plantSession(session) {
   if (!location.pathname.startsWith('/app') || sessionStorage.getItem('planted')) return;
   sessionStorage.setItem('planted', 'yes');
   sessionStorage.setItem('session', JSON.stringify(session));
