@@ -24,8 +24,16 @@ export const locale = () => [i18n.resolvedLanguage ?? 'en', region()].filter(Boo
 const toDate = (moment: Moment) =>
   typeof moment === 'string' ? parseISO(moment) : new Date(moment);
 
-const formatMoment = (moment: Moment, options: Intl.DateTimeFormatOptions) =>
-  new Intl.DateTimeFormat(locale(), options).format(toDate(moment));
+/** Making a format costs far more than using it, and a list uses one in every row. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+function formatMoment(moment: Moment, options: Intl.DateTimeFormatOptions) {
+  // A format keeps the time zone that it was made in, and a phone travels.
+  const key = JSON.stringify([locale(), new Date().getTimezoneOffset(), options]);
+  const format = dateFormats.get(key) ?? new Intl.DateTimeFormat(locale(), options);
+  dateFormats.set(key, format);
+  return format.format(toDate(moment));
+}
 
 export const formatNumber = (value: number, maximumFractionDigits = 1) =>
   new Intl.NumberFormat(locale(), { maximumFractionDigits }).format(value);

@@ -5,13 +5,9 @@ import { fetchLongList } from '@/components/ui/long-list.web';
 import { useIsOnline } from '@/stores/connection';
 import { useSession } from '@/stores/session';
 
-const MOST_URGENT = /requests\/new/;
-
 async function fetchScreens() {
-  const urgency = (file: string) => Number(MOST_URGENT.test(file));
-  const files = screens.keys().sort((first, second) => urgency(second) - urgency(first));
   // One at a time, to leave a weak connection to whatever the user is doing.
-  for (const file of files) await screens(file);
+  for (const file of screens.keys()) await screens(file);
   await fetchLongList();
 }
 

@@ -1,5 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import type { LucideIcon } from 'lucide-react-native';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { useColors } from '@/hooks/use-theme';
@@ -16,14 +17,20 @@ interface IconProps {
 }
 
 /** Decoration only: the words beside an icon, or its control's name, carry the meaning. */
-export function Icon({ as: Glyph, size = 20, tone = 'body', filled, className }: IconProps) {
+export const Icon = memo(function Icon({
+  as: Glyph,
+  size = 20,
+  tone = 'body',
+  filled,
+  className,
+}: IconProps) {
   const color = useColors()[inks[tone].token];
   return (
     <View aria-hidden className={className}>
       <Glyph size={size} color={color} fill={filled ? color : 'none'} />
     </View>
   );
-}
+});
 
 interface IconDiscProps {
   as: LucideIcon;
@@ -33,7 +40,13 @@ interface IconDiscProps {
   className?: string;
 }
 
-export function IconDisc({ as, tone = 'primary', size = 40, solid, className }: IconDiscProps) {
+export const IconDisc = memo(function IconDisc({
+  as,
+  tone = 'primary',
+  size = 40,
+  solid,
+  className,
+}: IconDiscProps) {
   const ground = toneClasses[tone][solid ? 'fill' : 'wash'];
   return (
     <View
@@ -43,4 +56,4 @@ export function IconDisc({ as, tone = 'primary', size = 40, solid, className }: 
       <Icon as={as} size={size / 2} tone={solid ? 'on-fill' : tone} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
-import { createContext, use } from 'react';
+import { createContext, memo, use } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import { type Ink, inks } from './tones';
@@ -22,7 +22,13 @@ interface TextProps extends NativeTextProps {
   capped?: boolean;
 }
 
-export function Text({ variant = 'body', tone, capped, className, ...props }: TextProps) {
+export const Text = memo(function Text({
+  variant = 'body',
+  tone,
+  capped,
+  className,
+  ...props
+}: TextProps) {
   const look = variants[variant];
   const ink = inks[tone ?? look.tone];
   const isCapped = use(CappedText) || capped;
@@ -33,7 +39,7 @@ export function Text({ variant = 'body', tone, capped, className, ...props }: Te
       {...props}
     />
   );
-}
+});
 
 const headingSizes = { sm: 'text-base', md: 'text-lg', lg: 'text-xl', xl: 'text-3xl' };
 
@@ -43,7 +49,12 @@ interface HeadingProps extends Omit<TextProps, 'variant'> {
   level?: 1 | 2 | 3;
 }
 
-export function Heading({ size = 'md', level = 2, className, ...props }: HeadingProps) {
+export const Heading = memo(function Heading({
+  size = 'md',
+  level = 2,
+  className,
+  ...props
+}: HeadingProps) {
   return (
     <Text
       role="heading"
@@ -53,4 +64,4 @@ export function Heading({ size = 'md', level = 2, className, ...props }: Heading
       {...props}
     />
   );
-}
+});

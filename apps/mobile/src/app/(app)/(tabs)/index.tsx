@@ -12,20 +12,14 @@ import {
 import { Screen } from '@/components/common/screen';
 import { CheckCard } from '@/components/community/check-card';
 import { HistoryButton } from '@/components/history/history-button';
-import { CalmWelcome } from '@/components/home/calm-welcome';
-import { DraftCard } from '@/components/home/draft-card';
 import { NeedHelpButton } from '@/components/home/need-help-button';
-import { RequestCard } from '@/components/home/request-card';
+import { OpenRequests } from '@/components/home/open-requests';
 import { UnpaidCard } from '@/components/home/unpaid-card';
 import { HouseholdPrompt } from '@/components/household/household-prompt';
-import { useDraft } from '@/stores/draft';
 
 export default function HomeScreen() {
   const { t } = useTranslation();
-  const requests = useCurrentRequests().data ?? [];
-  const underWay = requests.filter(({ status }) => isOpen(status));
-  const unpaid = requests.filter(({ status }) => !isOpen(status));
-  const draft = useDraft();
+  const unpaid = useCurrentRequests().data?.filter(({ status }) => !isOpen(status)) ?? [];
 
   return (
     <Screen
@@ -41,11 +35,7 @@ export default function HomeScreen() {
     >
       <CheckCard />
       <OpenAlerts />
-      {draft ? <DraftCard draft={draft} /> : null}
-      {underWay.map((request) => (
-        <RequestCard key={request.id} request={request} />
-      ))}
-      {draft || requests.length > 0 ? null : <CalmWelcome />}
+      <OpenRequests />
       <SafetyButtons />
       {unpaid.map((request) => (
         <UnpaidCard key={request.id} request={request} />
