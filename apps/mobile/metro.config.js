@@ -9,6 +9,8 @@ const UNUSED = [
   { from: 'zod', name: /\/locales\/index\.js$/ },
   // `z.compile`, `z.serialize` and JSON Schema.
   { from: 'zod', name: /\/(compile|(de)?serialize|from-json-schema|json-schema-\w+)\.js$/ },
+  // All that comes with `cn`.
+  { from: 'nativewind-utils', name: /^\.\/(tva|tailwind-plugin)$/ },
   // A whole CSS parser, for a logo in the middle of the code.
   { from: 'react-native-qrcode-svg', name: /^react-native-svg\/css$/ },
 ];

@@ -1,5 +1,4 @@
 import { type Dashboard, readOnlyReason } from '@repair/contract/community';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Building from 'lucide-react-native/icons/building';
 import CreditCard from 'lucide-react-native/icons/credit-card';
@@ -14,6 +13,7 @@ import { Screen } from '@/components/common/screen';
 import { EmptyState, QueryView } from '@/components/common/states';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { LongList } from '@/components/ui/long-list';
 
 import { CheckSummary, StartCheckSheet } from './check-summary';
 import { ReadOnlyBanner } from './read-only-banner';
@@ -26,7 +26,7 @@ function UnitList({ dashboard: { subscription, check, units } }: { dashboard: Da
   const { t } = useTranslation('community');
   const readOnly = readOnlyReason(subscription) !== undefined;
   return (
-    <FlashList
+    <LongList
       tabIndex={0}
       data={units}
       keyExtractor={({ id }) => id}
