@@ -1,3 +1,6 @@
+import { chatRoutes } from '@repair/contract/chat';
+import { north } from '@repair/server/testing/world';
+
 /**
  * Runs in the page. React tells its developer tools of each commit, in a production build too, and
  * an element whose component ran again has new props.
@@ -24,13 +27,31 @@ function listenToReact() {
 /** Takes effect from the page's next load. */
 export const watchRedraws = (page) => page.addInitScript(listenToReact);
 
-/** The texts that React drew again, changed or not, while `act` ran. */
-export async function textsRedrawn(page, act) {
+/** The parts that React drew again while `act` ran, by their text; `null` for any other part. */
+async function partsRedrawn(page, parts, act) {
   await page.evaluate(() => void (window.redrawn.length = 0));
   await act();
-  return page.evaluate(() =>
-    [...new Set(window.redrawn)]
-      .filter((element) => element.isConnected && element.firstChild instanceof Text)
-      .map((element) => element.textContent),
-  );
+  return page.evaluate((selector) => {
+    const shown = window.redrawn.filter((element) => element.isConnected);
+    const distinct = new Set(shown.map((element) => element.closest(selector)));
+    return [...distinct].map((part) => part && part.textContent);
+  }, parts);
+}
+
+/** On Tracking, with a technician who is more than a mile away. */
+export async function redrawnByPosition(page, technician) {
+  const parts = await partsRedrawn(page, '[data-testid=job-map], [data-testid=eta]', async () => {
+    await technician.moveTo(north(1.609));
+    await page.getByRole('img', { name: 'the technician is 1 mi away' }).waitFor();
+  });
+  return { markerAndEta: parts.filter(Boolean).length, anythingElse: parts.includes(null) };
+}
+
+/** In an open thread. Gives the text of each bubble that was drawn. */
+export async function redrawnByMessage(page, sender, threadId) {
+  const parts = await partsRedrawn(page, '[data-testid=message]', async () => {
+    await sender.call(chatRoutes.send, { params: { id: threadId }, body: { body: 'At the door' } });
+    await page.getByTestId('message').getByText('At the door').waitFor();
+  });
+  return parts.filter(Boolean);
 }
