@@ -38,20 +38,24 @@ async function partsRedrawn(page, parts, act) {
   }, parts);
 }
 
-/** On Tracking, with a technician who is more than a mile away. */
+let turn = 0;
+
+/** On Tracking. Each call moves the technician to a new distance. */
 export async function redrawnByPosition(page, technician) {
+  const miles = (turn++ % 5) + 1;
   const parts = await partsRedrawn(page, '[data-testid=job-map], [data-testid=eta]', async () => {
-    await technician.moveTo(north(1.609));
-    await page.getByRole('img', { name: 'the technician is 1 mi away' }).waitFor();
+    await technician.moveTo(north(miles * 1.609));
+    await page.getByRole('img', { name: `the technician is ${miles} mi away` }).waitFor();
   });
   return { markerAndEta: parts.filter(Boolean).length, anythingElse: parts.includes(null) };
 }
 
 /** In an open thread. Gives the text of each bubble that was drawn. */
 export async function redrawnByMessage(page, sender, threadId) {
+  const body = `At door ${turn++}`;
   const parts = await partsRedrawn(page, '[data-testid=message]', async () => {
-    await sender.call(chatRoutes.send, { params: { id: threadId }, body: { body: 'At the door' } });
-    await page.getByTestId('message').getByText('At the door').waitFor();
+    await sender.call(chatRoutes.send, { params: { id: threadId }, body: { body } });
+    await page.getByTestId('message').getByText(body).waitFor();
   });
   return parts.filter(Boolean);
 }
