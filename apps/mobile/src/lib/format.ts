@@ -1,24 +1,21 @@
+import { localDistance } from '@repair/contract/distance';
 import { minorDigits } from '@repair/contract/money';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { isToday } from 'date-fns/isToday';
 import { parseISO } from 'date-fns/parseISO';
-import { getLocales } from 'expo-localization';
 
 import { i18n } from './i18n';
+import { deviceRegion } from './language';
 
 /** An ISO time or calendar date, milliseconds, or a Date. */
 type Moment = string | number | Date;
 
-const KM_PER_MILE = 1.609344;
-const REGIONS_WITH_MILES = ['US', 'GB', 'LR', 'MM'];
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 const DAY = 24 * HOUR;
 
-const region = () => getLocales()[0].regionCode ?? '';
-
 /** The app's language, with the habits of the device's region. */
-export const locale = () => [i18n.resolvedLanguage ?? 'en', region()].filter(Boolean).join('-');
+export const locale = () => i18n.language;
 
 // parseISO reads a calendar date as local midnight; `new Date` would show the day before.
 const toDate = (moment: Moment) =>
@@ -40,10 +37,9 @@ export const formatNumber = (value: number, maximumFractionDigits = 1) =>
 
 /** "1.9 mi" or "3 km". */
 export function formatDistance(km: number) {
-  const unit = REGIONS_WITH_MILES.includes(region()) ? 'miles' : 'kilometres';
-  const length = unit === 'miles' ? km / KM_PER_MILE : km;
-  const value = formatNumber(Math.max(length, 0.1), length < 10 ? 1 : 0);
-  return i18n.t(`units.${unit}`, { value });
+  const { unit, length } = localDistance(km, deviceRegion());
+  const value = formatNumber(length);
+  return i18n.t(unit === 'mile' ? 'units.miles' : 'units.kilometres', { value });
 }
 
 const moneyFormat = (currency: string) =>

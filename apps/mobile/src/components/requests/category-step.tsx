@@ -57,6 +57,7 @@ const CategoryTile = memo(function CategoryTile({ category, isChosen }: Category
       onPress={() => pick(category)}
       className={cn(
         'min-h-18 min-w-[8.5rem] shrink grow flex-row items-center gap-2.5 rounded-xl border px-2.5 py-2',
+        'max-[359px]:gap-1 max-[359px]:px-1.5',
         hasLargeText ? 'basis-full' : 'basis-[45%]',
         isChosen ? 'border-info-ink bg-info-wash' : 'border-line bg-card',
       )}
@@ -65,7 +66,7 @@ const CategoryTile = memo(function CategoryTile({ category, isChosen }: Category
         as={categoryIcons[category]}
         tone={LEAVE_FIRST.includes(category) ? 'danger' : 'primary'}
       />
-      <Text variant="strong" className="flex-1 max-[359px]:text-sm">
+      <Text variant="strong" className="flex-1 max-[379px]:text-sm">
         {t(category)}
       </Text>
     </Tappable>
