@@ -1,9 +1,15 @@
+import { setTimeout as pause } from 'node:timers/promises';
+
 import type { Context } from './context';
+
+const CROWD = 4;
 
 interface BatchOptions {
   maxSize?: number;
   /** With more than one, the database works on a batch while the next is gathered. Order is lost. */
   atOnce?: number;
+  /** A pause after a crowded batch. Fewer and fuller ones leave the database to those who wait. */
+  restMs?: number;
 }
 
 interface Waiting<Item, Result> {
@@ -18,7 +24,7 @@ interface Waiting<Item, Result> {
  */
 export function createBatcher<Item, Result>(
   run: (items: Item[]) => Promise<Result[]>,
-  { maxSize = 500, atOnce = 1 }: BatchOptions = {},
+  { maxSize = 500, atOnce = 1, restMs }: BatchOptions = {},
 ) {
   const waiting: Waiting<Item, Result>[] = [];
   let running = 0;
@@ -34,6 +40,7 @@ export function createBatcher<Item, Result>(
       } catch (error) {
         for (const { reject } of batch) reject(error);
       }
+      if (restMs && batch.length >= CROWD && batch.length < maxSize) await pause(restMs);
     }
     running--;
   }

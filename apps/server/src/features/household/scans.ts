@@ -1,5 +1,3 @@
-import { setTimeout as pause } from 'node:timers/promises';
-
 import { sql } from 'kysely';
 
 import { createBatcher } from '#platform/batcher';
@@ -14,8 +12,6 @@ const SCANS_KEPT = 20;
 // A crew reloading the page is one visit.
 const SAME_VISIT_SECONDS = MINUTE;
 const QUIET_SECONDS = 10 * MINUTE;
-// Under a crowd, fewer and fuller writes leave the database to the readers.
-const REST_BETWEEN_WRITES_MS = 25;
 
 async function recordScans(work: Work, ids: string[]) {
   const { now } = work;
@@ -37,8 +33,8 @@ async function recordScans(work: Work, ids: string[]) {
 export function createScanLog(context: Context) {
   const write = createBatcher(async (ids: string[]) => {
     await transact(context, (work) => recordScans(work, ids));
-    return pause(REST_BETWEEN_WRITES_MS, []);
-  });
+    return [];
+  }, { restMs: 25 });
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   return {

@@ -7,6 +7,7 @@ import type { Lane } from './queue';
 import { settle } from './settle';
 
 const POLL_MS = 500;
+const WHEN_CROWDED = { restMs: 20 };
 const MAX_IN_FLIGHT = { push: 256, sms: 32 };
 
 // Each has its own capacity, so a backlog or a hung gateway in one holds up no other.
@@ -47,6 +48,7 @@ export function createOutbox(context: Context) {
       }
       return [];
     }),
+    WHEN_CROWDED,
   );
 
   const hasFallback = (row: Claimed) =>
@@ -65,7 +67,7 @@ export function createOutbox(context: Context) {
         track(deliver(context, row, hasFallback(row)).then(record).finally(finish));
       }
       return [];
-    });
+    }, WHEN_CROWDED);
     const wakeLane = () => track(fill(null));
     return { ...lane, wakeLane };
   });
