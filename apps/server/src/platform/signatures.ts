@@ -1,11 +1,11 @@
-import { createHash, createHmac, randomBytes, timingSafeEqual } from 'node:crypto';
+import { createHmac, hash, randomBytes, timingSafeEqual } from 'node:crypto';
 
 import { HOUR } from './clock';
 import type { Context } from './context';
 
 export const randomToken = (bytes: number) => randomBytes(bytes).toString('base64url');
 
-export const sha256 = (text: string) => createHash('sha256').update(text).digest('base64url');
+export const sha256 = (text: string) => hash('sha256', text, 'base64url');
 
 export const keyedHash = ({ secret }: Pick<Context, 'secret'>, text: string) =>
   createHmac('sha256', secret).update(text).digest('base64url');

@@ -11,7 +11,7 @@ import { ENGAGED } from './rows';
 import type { RequestRow } from './tables';
 
 // Widening, so that a dense city reads few rows.
-const RING_METRES = [1500, 6000, 24_000, MAX_RADIUS_KM * 1000];
+const RING_METRES = [1500, 4000, 10_000, 25_000, MAX_RADIUS_KM * 1000];
 
 export type Need = Point & Partial<Pick<RequestRow, 'id' | 'requester_id' | 'category'>>;
 
@@ -31,11 +31,12 @@ export function needsTable(needs: Need[], radii: number[]) {
  * wants none to hold; support is shown which do.
  */
 export const skipConditions = (now: Date) => ({
+  // The times are subqueries, or the planner would use them to plan every call afresh.
   ofTechnician: {
     not_approved: sql`vetting <> 'approved'`,
     off_duty: sql`not available`,
-    insurance_expired: sql`insurance_expiry < ${calendarDateOf(now)}`,
-    stale_fix: sql`location_at <= ${addSeconds(now, -FIX_STALE_SECONDS)}`,
+    insurance_expired: sql`insurance_expiry < (select ${calendarDateOf(now)}::date)`,
+    stale_fix: sql`location_at <= (select ${addSeconds(now, -FIX_STALE_SECONDS)}::timestamptz)`,
   },
   ofNeed: {
     wrong_category: sql`need.category <> all(categories)`,

@@ -1,4 +1,3 @@
-import helmet from '@fastify/helmet';
 import multipart from '@fastify/multipart';
 import websocket from '@fastify/websocket';
 import { commonErrors } from '@repair/contract/errors';
@@ -10,6 +9,7 @@ import type { Context } from '../context';
 import { Refusal } from '../errors';
 import { limitEachAccount } from './account-limits';
 import { sendRefusal, toRefusal } from './refusals';
+import { addSecurityHeaders } from './security-headers';
 
 export const MAX_BODY_BYTES = 256 * 1024;
 // Long enough for a photo on one bar of signal.
@@ -39,13 +39,7 @@ export async function createHttp({ settings, log, clock }: Context) {
   });
   acceptBodies(http);
   limitEachAccount(http, clock);
-  await http.register(helmet, {
-    contentSecurityPolicy: false,
-    strictTransportSecurity: settings.publicUrl?.startsWith('https:') ?? false,
-    // Browsers complain of these two on plain HTTP, which is how a phone reaches the demo.
-    crossOriginOpenerPolicy: false,
-    originAgentCluster: false,
-  });
+  addSecurityHeaders(http, settings);
   await http.register(multipart, {
     limits: { fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024 },
   });

@@ -62,8 +62,11 @@ export function createRouter(
         );
       },
       async handler(request, reply) {
+        const { params, query, body } = checkParts(route, request);
         const answer = await handle({
-          ...checkParts(route, request),
+          params,
+          query,
+          body,
           caller: request.getDecorator('caller'),
           readFile: () => readUpload(request),
           request,
