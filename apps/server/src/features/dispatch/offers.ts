@@ -54,7 +54,7 @@ export async function makeOffers(work: Work, pairings: Pairing[], offeredBy?: st
       select pg_try_advisory_xact_lock(uuid_hash_extended(user_id, 0)) from technicians
       where user_id = technician_id and available and vetting = 'approved' for key share
     )
-    on conflict (technician_id) where ${ENGAGED} do nothing
+    on conflict (technician_id) where ${ENGAGED} and technician_id is not null do nothing
     returning *`.execute(work.db);
 
   const offers = new Map(rows.map((offer) => [offer.request_id, offer]));

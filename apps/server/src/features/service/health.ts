@@ -19,7 +19,7 @@ const oldestWaiting = sql<{ deadline: Date | null; notice: Date | null }>`
     (select min(least(advise_at, search_until)) from requests where status = 'unmatched'),
     (select min(remind_at) from safety_alerts where remind_at is not null)
   ) as deadline,
-  (select min(created_at) from outbox where settled_at is null) as notice`;
+  (select min(created_at) from outbox where settled_at is null and state = 'queued') as notice`;
 
 /** Being behind is still a 200: the app takes anything else to mean that it is offline. */
 export async function checkHealth({ db, clock }: Context) {

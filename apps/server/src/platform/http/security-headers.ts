@@ -4,7 +4,7 @@ import type { Settings } from '../settings';
 
 /** On every answer. Pages and the web app add a content security policy of their own. */
 export function addSecurityHeaders(http: FastifyInstance, { publicUrl }: Settings) {
-  const headers = {
+  const headers = Object.entries({
     'cross-origin-resource-policy': 'same-origin',
     'referrer-policy': 'no-referrer',
     'x-content-type-options': 'nosniff',
@@ -12,9 +12,9 @@ export function addSecurityHeaders(http: FastifyInstance, { publicUrl }: Setting
     ...(publicUrl?.startsWith('https:') && {
       'strict-transport-security': 'max-age=31536000; includeSubDomains',
     }),
-  };
+  });
   http.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(headers);
+    for (const [name, value] of headers) reply.raw.setHeader(name, value);
     done();
   });
 }

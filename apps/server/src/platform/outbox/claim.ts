@@ -24,11 +24,11 @@ export async function claim({ db, clock }: Context, lane: Lane, limit: number) {
     set next_attempt_at = ${addSeconds(now, LEASE_SECONDS)}, attempts = attempts + 1, sending = true
     where id = any(array(
       select id from outbox waiting
-      where settled_at is null and channel = ${lane.channel} and priority = ${lane.priority}
-        and next_attempt_at <= ${now}
+      where settled_at is null and state = 'queued'
+        and channel = ${lane.channel} and priority = ${lane.priority} and next_attempt_at <= ${now}
         and id = (
           select id from outbox oldest
-          where settled_at is null and recipient = waiting.recipient
+          where settled_at is null and recipient <> '' and recipient = waiting.recipient
             and channel = waiting.channel and priority = waiting.priority
             and (attempts > 0 or next_attempt_at <= ${now})
           order by recipient, channel, priority, id limit 1

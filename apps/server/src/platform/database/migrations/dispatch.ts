@@ -110,10 +110,13 @@ export const dispatch = /* sql */ `
     expires_at timestamptz not null,
     distance_m int not null
   );
-  create unique index offers_one_per_technician on offers (technician_id) where state in ('live', 'accepted');
-  create unique index offers_one_per_request on offers (request_id) where state in ('live', 'accepted');
+  -- "is not null" keeps a partial index from queries that do not test its column: see the outbox.
+  create unique index offers_one_per_technician on offers (technician_id)
+    where state in ('live', 'accepted') and technician_id is not null;
+  create unique index offers_one_per_request on offers (request_id)
+    where state in ('live', 'accepted') and request_id is not null;
   create index offers_request on offers (request_id, technician_id);
-  create index offers_deadline on offers (expires_at) where state = 'live';
+  create index offers_deadline on offers (expires_at) where state = 'live' and expires_at is not null;
 
   create table photos (
     id uuid primary key,

@@ -33,7 +33,10 @@ export const platform = /* sql */ `
     sending boolean not null default false,
     settled_at timestamptz
   ) with (fillfactor = 80);
-  create index outbox_lane on outbox (channel, priority, id) where settled_at is null;
-  create index outbox_order on outbox (recipient, channel, priority, id) where settled_at is null;
+  -- On a quiet day these are empty, and look equally cheap to read whole; a plan made then would
+  -- crawl in a storm. So each has a further, always true, condition that only its own query states.
+  create index outbox_lane on outbox (channel, priority, id) where settled_at is null and state = 'queued';
+  create index outbox_order on outbox (recipient, channel, priority, id)
+    where settled_at is null and recipient <> '';
   create index outbox_topic on outbox (topic) where settled_at is null and topic is not null;
 `;
