@@ -1,12 +1,13 @@
 import { commonErrors } from '@repair/contract/errors';
 import { id, PAGE_SIZE } from '@repair/contract/fields';
+import { sql } from 'kysely';
 
 import { Refusal } from './errors';
 
 /** One more than a page, to learn whether there is another. */
 export const PAGE_PROBE = PAGE_SIZE + 1;
 
-interface Cursor {
+export interface Cursor {
   at: Date;
   id: string;
 }
@@ -18,6 +19,17 @@ export function readCursor(cursor: string | undefined): Cursor | undefined {
   if (!parsedId.success) throw new Refusal(commonErrors.bad_cursor, { field: 'cursor' });
   return { at: new Date(Number(milliseconds)), id: parsedId.data };
 }
+
+const beyond =
+  (comparison: '<' | '>') =>
+  (cursor: Cursor | undefined, timeColumn: string, idColumn = 'id') =>
+    cursor
+      ? sql<boolean>`(${sql.ref(timeColumn)}, ${sql.ref(idColumn)}) ${sql.raw(comparison)} (${cursor.at}, ${cursor.id})`
+      : sql<boolean>`true`;
+
+/** Conditions for the rows of the next page. With no cursor, every row meets them. */
+export const olderThan = beyond('<');
+export const newerThan = beyond('>');
 
 /** For rows ordered by a time and then by id. */
 export function toPage<Row extends { id: string }>(rows: Row[], timeOf: (row: Row) => Date) {

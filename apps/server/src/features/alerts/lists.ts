@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { loadUser } from '#features/accounts/users';
 import { addSeconds } from '#platform/clock';
 import type { Context } from '#platform/context';
-import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
+import { olderThan, PAGE_PROBE, readCursor, toPage } from '#platform/paging';
 
 import { ALERT_LIFE_SECONDS, nameOf } from './basics';
 import { contactsThatAre } from './contacts';
@@ -12,16 +12,13 @@ import { findTooRecent, latestAlertOf } from './record-alert';
 import { sentView, summaryView } from './views';
 
 function pageOfAlerts({ db }: Context, cursor: string | undefined) {
-  const after = readCursor(cursor);
-  const page = db
+  return db
     .selectFrom('safety_alerts as alert')
     .selectAll('alert')
+    .where(olderThan(readCursor(cursor), 'alert.created_at', 'alert.id'))
     .orderBy('alert.created_at', 'desc')
     .orderBy('alert.id', 'desc')
     .limit(PAGE_PROBE);
-  return after
-    ? page.where(sql<boolean>`(alert.created_at, alert.id) < (${after.at}, ${after.id})`)
-    : page;
 }
 
 export async function listSent(context: Context, userId: string, cursor?: string) {

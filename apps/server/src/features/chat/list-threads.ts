@@ -8,7 +8,7 @@ import { ON_JOB } from '#features/dispatch/rows';
 import type { Context } from '#platform/context';
 import { found } from '#platform/errors';
 import { maskContacts } from '#platform/masking/mask-contacts';
-import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
+import { type Cursor, olderThan, PAGE_PROBE, readCursor, toPage } from '#platform/paging';
 
 import type { Membership, Reader } from './membership';
 import { messageView, senderName } from './views';
@@ -21,11 +21,6 @@ interface ThreadRow extends Pick<Thread, 'id' | 'kind' | 'name' | 'closed' | 'un
 
 /** Later than any message, which keeps a person's own support thread at the top. */
 const PINNED = sql`'2999-01-01'::timestamptz`;
-
-type Cursor = ReturnType<typeof readCursor>;
-
-const isAfter = (cursor: Cursor, time: string, id: string) =>
-  cursor ? sql`(${sql.ref(time)}, ${sql.ref(id)}) < (${cursor.at}, ${cursor.id})` : sql`true`;
 
 const jobThreads = (readerId: string, filter: RawBuilder<unknown>) => sql`
   select r.id, 'job' as kind, r.category, r.status = 'cancelled' as closed,
@@ -43,14 +38,14 @@ const jobThreads = (readerId: string, filter: RawBuilder<unknown>) => sql`
  * A job is as recent as its request, its last message or, while it lasts, its acceptance. So a page
  * lies within the newest by each, and each of those is a short read of an index.
  */
-function recentJobThreads(readerId: string, cursor: Cursor) {
+function recentJobThreads(readerId: string, cursor: Cursor | undefined) {
   const mine = (id: RawBuilder<unknown>) =>
     jobThreads(readerId, sql`r.id = ${id} and ${readerId} in (r.requester_id, r.technician_id)`);
   const newest = (table: string, member: string, time: string) => sql`(
     select job.* from ${sql.table(table)} as source
     cross join lateral (${mine(sql`source.id`)} offset 0) as job
     where ${sql.ref(`source.${member}`)} = ${readerId}
-      and ${isAfter(cursor, `source.${time}`, 'source.id')} and ${isAfter(cursor, 'active_at', 'job.id')}
+      and ${olderThan(cursor, `source.${time}`, 'source.id')} and ${olderThan(cursor, 'active_at', 'job.id')}
     order by ${sql.ref(`source.${time}`)} desc, source.id desc limit ${sql.lit(PAGE_PROBE)}
   )`;
   return [
@@ -145,7 +140,7 @@ export async function listThreads(context: Context, reader: Reader, cursorText?:
   }
   const chosen = sql`
     select * from (${sql.join(sources, sql` union `)}) mine
-    where ${isAfter(cursor, 'active_at', 'id')}
+    where ${olderThan(cursor, 'active_at')}
     order by active_at desc, id desc limit ${PAGE_PROBE}`;
   const described = await describe(context, reader.id, chosen);
   const { rows, nextCursor } = toPage(described, (row) => row.active_at);

@@ -1,6 +1,7 @@
 import { UNIT_LIMITS } from '@repair/contract/community';
 import { sql } from 'kysely';
 
+import { claimDue } from '#platform/claim-due';
 import { addSeconds, HOUR, MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import type { Sweep } from '#platform/deadlines';
@@ -48,28 +49,13 @@ export function applySubscription(
     .executeTakeFirstOrThrow();
 }
 
-/** Putting the deadline off is the claim, so no lock is held while the store is asked. */
-function claimDue({ db, clock }: Context) {
-  const now = clock.now();
-  return db
-    .with(
-      (cte) => cte('due').materialized(),
-      (query) =>
-        query
-          .selectFrom('organisations')
-          .select('id')
-          .where('verify_at', '<=', now)
-          .orderBy('verify_at')
-          .limit(ASKED_AT_ONCE)
-          .forNoKeyUpdate()
-          .skipLocked(),
-    )
-    .updateTable('organisations')
-    .set({ verify_at: addSeconds(now, RETRY_AFTER_SECONDS) })
-    .where('id', 'in', (query) => query.selectFrom('due').select('id'))
-    .returningAll()
-    .execute();
-}
+const claimOrganisations = (context: Context) =>
+  claimDue(context, {
+    table: 'organisations',
+    deadline: 'verify_at',
+    limit: ASKED_AT_ONCE,
+    putOff: (now) => addSeconds(now, RETRY_AFTER_SECONDS),
+  });
 
 /** A store that cannot be reached changes nothing: its outage must not lock a manager out. */
 async function verify(context: Context, billing: Billing, claimed: OrganisationRow) {
@@ -97,7 +83,7 @@ export const verifySubscriptions: Sweep = {
     const { billing } = context.providers;
     if (!billing) return;
     for (let more = true; more;) {
-      const due = await claimDue(context);
+      const due = await claimOrganisations(context);
       const verified = await Promise.all(due.map((claimed) => verify(context, billing, claimed)));
       more = due.length === ASKED_AT_ONCE && verified.includes(true);
     }

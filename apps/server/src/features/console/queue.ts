@@ -2,7 +2,7 @@ import { type SupportItem, type SupportItemKind, supportItemKind } from '@repair
 import { sql } from 'kysely';
 
 import type { Context } from '#platform/context';
-import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
+import { newerThan, PAGE_PROBE, readCursor, toPage } from '#platform/paging';
 
 const SUBJECT_FIELDS = {
   unmatched: 'requestId',
@@ -16,16 +16,15 @@ export async function readQueue(
   { db }: Context,
   query: { cursor?: string; kind?: SupportItemKind },
 ) {
-  const cursor = readCursor(query.cursor);
   const open = db.selectFrom('support_items').where('closed_at', 'is', null);
   let oldest = open
     .selectAll()
     .select(sql<string>`(select display_name from users where users.id = user_id)`.as('name'))
+    .where(newerThan(readCursor(query.cursor), 'opened_at'))
     .orderBy('opened_at')
     .orderBy('id')
     .limit(PAGE_PROBE);
   if (query.kind) oldest = oldest.where('kind', '=', query.kind);
-  if (cursor) oldest = oldest.where(sql<boolean>`(opened_at, id) > (${cursor.at}, ${cursor.id})`);
 
   const { rows, nextCursor } = toPage(await oldest.execute(), (row) => row.opened_at);
   const totals = await open

@@ -1,9 +1,8 @@
-import { setTimeout } from 'node:timers/promises';
-
 import { paymentErrors } from '@repair/contract/payments';
 
 import type { Context } from '#platform/context';
 import { Refusal } from '#platform/errors';
+import { withinTime } from '#platform/time-limit';
 
 /** Shorter than the app's own time-out, so that it hears why. */
 const PATIENCE_MS = 10_000;
@@ -15,12 +14,8 @@ export function paymentProvider({ providers }: Context) {
 
 /** Undefined if the provider threw or took too long. Never call it inside a transaction. */
 export async function askProvider<Answer>({ log }: Context, ask: () => Promise<Answer>) {
-  const giveUp = async () => {
-    await setTimeout(PATIENCE_MS, undefined, { ref: false });
-    throw new Error('No answer in time.');
-  };
   try {
-    return await Promise.race([ask(), giveUp()]);
+    return await withinTime(PATIENCE_MS, ask());
   } catch (err) {
     log.warn({ err }, 'payment provider failed');
     return undefined;

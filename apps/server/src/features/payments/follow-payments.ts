@@ -3,6 +3,7 @@ import { isLive } from '@repair/contract/payments';
 import { changeStatus } from '#features/dispatch/change-status';
 import { lockRequest } from '#features/dispatch/rows';
 import type { RequestRow } from '#features/dispatch/tables';
+import { claimDue } from '#platform/claim-due';
 import { MINUTE } from '#platform/clock';
 import type { Context } from '#platform/context';
 import type { Sweep } from '#platform/deadlines';
@@ -82,28 +83,13 @@ export async function promptCheck(context: Context, id: string) {
   return found(await findPayment(context, id)).status;
 }
 
-/** Moving `check_at` on claims a row, so no lock is held while the provider is asked. */
-function claimDue({ db, clock }: Context) {
-  const now = clock.now();
-  return db
-    .with(
-      (cte) => cte('due').materialized(),
-      (query) =>
-        query
-          .selectFrom('payments')
-          .select('id')
-          .where('check_at', '<=', now)
-          .orderBy('check_at')
-          .limit(ASKED_AT_ONCE)
-          .forNoKeyUpdate()
-          .skipLocked(),
-    )
-    .updateTable('payments')
-    .set({ check_at: nextCheck(now) })
-    .where('id', 'in', (query) => query.selectFrom('due').select('id'))
-    .returningAll()
-    .execute();
-}
+const claimPayments = (context: Context) =>
+  claimDue(context, {
+    table: 'payments',
+    deadline: 'check_at',
+    limit: ASKED_AT_ONCE,
+    putOff: nextCheck,
+  });
 
 export const followPayments: Sweep = {
   name: 'payments',
@@ -114,7 +100,7 @@ export const followPayments: Sweep = {
     const started = context.clock.now();
     let due: PaymentRow[];
     do {
-      due = await claimDue(context);
+      due = await claimPayments(context);
       await Promise.all(due.map((payment) => followPayment(context, payment).catch(report)));
       // A slow provider would make the first rows due again, and this turn endless.
     } while (due.length === ASKED_AT_ONCE && context.clock.now() < nextCheck(started));

@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import type { RequestRow } from '#features/dispatch/tables';
 import type { Context } from '#platform/context';
 import { maskContacts } from '#platform/masking/mask-contacts';
-import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
+import { olderThan, PAGE_PROBE, readCursor, toPage } from '#platform/paging';
 
 type Row = Pick<HistoryEntry, 'id' | 'status' | 'category' | 'address' | 'side' | 'amount'> &
   Pick<RequestRow, 'created_at'> & { refunded: boolean };
@@ -14,8 +14,7 @@ export async function readHistory({ db }: Context, readerId: string, cursorText?
   const cursor = readCursor(cursorText);
   const latestAs = (side: HistoryEntry['side']) => sql`(
     select id, status, category, address, created_at, ${sql.lit(side)} as side from requests
-    where ${sql.ref(`${side}_id`)} = ${readerId}
-    ${cursor ? sql`and (created_at, id) < (${cursor.at}, ${cursor.id})` : sql``}
+    where ${sql.ref(`${side}_id`)} = ${readerId} and ${olderThan(cursor, 'created_at')}
     order by created_at desc, id desc limit ${sql.lit(PAGE_PROBE)}
   )`;
   const latest = await sql<Row>`
