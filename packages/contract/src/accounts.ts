@@ -37,7 +37,7 @@ export const userChanges = z
   .partial();
 export type UserChanges = z.infer<typeof userChanges>;
 
-export const signInCode = text(20)
+const signInCode = text(20)
   .overwrite((typed) => typed.replace(/[\s-]/g, ''))
   .refine((code) => code.length === CODE_LENGTH && /^\d+$/.test(code), {
     params: { key: 'not_a_code' },

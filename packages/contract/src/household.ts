@@ -7,9 +7,9 @@ import { precision } from './places';
 import { defineRoutes } from './route';
 
 export const MAX_OCCUPANTS = 30;
-export const MAX_NAME_LENGTH = 80;
-export const MAX_MEDICAL_LENGTH = 1000;
-export const MAX_HOUSEHOLD_NOTE_LENGTH = 2000;
+const MAX_NAME_LENGTH = 80;
+const MAX_MEDICAL_LENGTH = 1000;
+const MAX_HOUSEHOLD_NOTE_LENGTH = 2000;
 
 export const AGE_BANDS = ['infant', 'child', 'teen', 'adult', 'senior'] as const;
 export type AgeBand = (typeof AGE_BANDS)[number];

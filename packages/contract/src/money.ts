@@ -8,9 +8,8 @@ export interface MoneyStyle {
   locale: string;
 }
 
-export type AmountProblem = 'unreadable' | 'other_currency' | 'ambiguous' | 'too_precise';
-export type ParsedAmount =
-  { minor: number; problem?: never } | { minor?: never; problem: AmountProblem };
+type AmountProblem = 'unreadable' | 'other_currency' | 'ambiguous' | 'too_precise';
+type ParsedAmount = { minor: number; problem?: never } | { minor?: never; problem: AmountProblem };
 
 const LONGEST_AMOUNT = 40;
 const SIGNED_NUMBER = /^([^\d.,]*)([\d.,](?:[\d.,\s'’]*[\d.,])?)([^\d]*)$/;

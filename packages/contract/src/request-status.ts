@@ -29,9 +29,9 @@ const NEXT_STATUSES: Record<RequestStatus, readonly RequestStatus[]> = {
 
 export const canMove = (from: RequestStatus, to: RequestStatus) => NEXT_STATUSES[from].includes(to);
 
-export const WAITING_STATUSES = ['submitted', 'matching', 'dispatched', 'unmatched'] as const;
+const WAITING_STATUSES = ['submitted', 'matching', 'dispatched', 'unmatched'] as const;
 /** While the technician's position is shared. */
-export const TRAVELLING_STATUSES = ['accepted', 'en_route'] as const;
+const TRAVELLING_STATUSES = ['accepted', 'en_route'] as const;
 export const JOB_STATUSES = [...TRAVELLING_STATUSES, 'on_site'] as const;
 export const OPEN_STATUSES = [...WAITING_STATUSES, ...JOB_STATUSES] as const;
 

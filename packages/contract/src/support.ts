@@ -24,7 +24,7 @@ export const supportItem = z.object({
 });
 export type SupportItem = z.infer<typeof supportItem>;
 
-export const skipReason = z.enum([
+const skipReason = z.enum([
   'not_approved',
   'insurance_expired',
   'wrong_category',
@@ -35,7 +35,7 @@ export const skipReason = z.enum([
   'stale_fix',
   'outside_radius',
 ]);
-export type SkipReason = z.infer<typeof skipReason>;
+type SkipReason = z.infer<typeof skipReason>;
 
 const OVERLOOKABLE: readonly SkipReason[] = ['already_asked', 'stale_fix', 'outside_radius'];
 export const supportMayOverlook = (reason: SkipReason) => OVERLOOKABLE.includes(reason);

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 
 type Issue = z.core.$ZodIssue | z.core.$ZodRawIssue;
 
-export interface IssueText {
+interface IssueText {
   /** A key in the `validation` namespace, which the app and the server share. */
   key: string;
   values?: Record<string, unknown>;

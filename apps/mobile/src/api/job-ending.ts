@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { nullIfNotFound } from '@/api/api-error';
 import { call } from '@/api/client';
 
-export type JobEnding = 'completed' | 'cancelled' | 'removed';
+type JobEnding = 'completed' | 'cancelled' | 'removed';
 
 async function findEnding(id: string, signal: AbortSignal): Promise<JobEnding> {
   const request = await call(requestRoutes.get, { params: { id }, signal }).catch(nullIfNotFound);

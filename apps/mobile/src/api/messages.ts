@@ -8,7 +8,7 @@ import { queryClient, refreshQueries } from '@/api/query-client';
 /** Photo links last an hour at least. After this, a conversation that has any is loaded afresh. */
 const LINK_LIFE_MS = 45 * 60_000;
 
-export interface Conversation {
+interface Conversation {
   /** In the server's order. Those after `complete` may have gaps between them. */
   messages: Message[];
   /** Nothing up to this message is missing, so catching up starts from it. */

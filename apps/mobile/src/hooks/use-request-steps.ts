@@ -2,7 +2,7 @@ import { router, useNavigation } from 'expo-router';
 
 import { type Step, STEPS } from '@/lib/requests/draft';
 
-export const stepHref = (step: Step) =>
+const stepHref = (step: Step) =>
   step === 'category' ? '/requests/new' : `/requests/new?step=${step}`;
 
 export const stepNamed = (name: unknown): Step => STEPS.find((step) => step === name) ?? 'category';

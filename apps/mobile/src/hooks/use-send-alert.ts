@@ -24,7 +24,7 @@ export function toAlertBody({ status, note, place }: AlertContent) {
   return { id: newId(), status, note, ...fix };
 }
 
-export type SendProblem = 'offline' | 'unconfirmed' | 'not_arrived' | 'too_soon' | 'refused';
+type SendProblem = 'offline' | 'unconfirmed' | 'not_arrived' | 'too_soon' | 'refused';
 
 interface Reactions {
   onSent: (id: string) => void;

@@ -12,7 +12,7 @@ const STALE_SECONDS = 120;
 
 type Report = Omit<LivePosition, 'requestId'> & { receivedAt: number };
 
-export interface Sighting extends Pick<LivePosition, 'etaSeconds' | 'etaSource' | 'ageSeconds'> {
+interface Sighting extends Pick<LivePosition, 'etaSeconds' | 'etaSource' | 'ageSeconds'> {
   point: Point;
   freshness: 'live' | 'aging' | 'stale';
 }

@@ -46,7 +46,7 @@ const moneyFormat = (currency: string) =>
   new Intl.NumberFormat(locale(), { style: 'currency', currency });
 
 /** 100 for dollars, 1 for yen. */
-export const minorUnitsPerMajor = (currency: string) => 10 ** minorDigits(currency);
+const minorUnitsPerMajor = (currency: string) => 10 ** minorDigits(currency);
 
 export const formatMoney = (amountMinor: number, currency: string) =>
   moneyFormat(currency).format(amountMinor / minorUnitsPerMajor(currency));

@@ -17,7 +17,7 @@ import {
 } from '@/stores/unsent';
 
 /** Pass these on to `call`. */
-export interface SendControls {
+interface SendControls {
   signal: AbortSignal;
   onProgress: (fraction: number) => void;
 }

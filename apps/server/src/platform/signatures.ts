@@ -10,7 +10,7 @@ export const sha256 = (text: string) => hash('sha256', text, 'base64url');
 export const keyedHash = ({ secret }: Pick<Context, 'secret'>, text: string) =>
   createHmac('sha256', secret).update(text).digest('base64url');
 
-export const sameSecret = (one: string, other: string) =>
+const sameSecret = (one: string, other: string) =>
   timingSafeEqual(Buffer.from(sha256(one)), Buffer.from(sha256(other)));
 
 const signatureFor = (context: Context, path: string, readerId: string, expiry: number) =>

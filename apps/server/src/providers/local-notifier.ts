@@ -11,7 +11,7 @@ export interface SentRecord {
   text: string;
 }
 
-export interface LocalNotifier extends Notifier {
+interface LocalNotifier extends Notifier {
   /** Oldest first. */
   records: SentRecord[];
 }

@@ -18,7 +18,7 @@ import { HOME, north } from '../world';
 export const LINES = [{ label: 'Call-out', amountMinor: 15_000 }];
 
 /** Words that the scene stores, each with the only people who may ever be shown it. */
-export const SECRETS = {
+const SECRETS = {
   'takes warfarin': ['owner'],
   'key under the gnome': ['owner'],
   'ceiling is bulging': ['owner', 'technician'],

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-export interface TabShell {
+interface TabShell {
   /** Absent on a wide screen, where the menu is always in view. */
   openMenu?: () => void;
 }

@@ -38,7 +38,7 @@ export function EmptyState({ icon, title, message, tone, action, testID }: Empty
   );
 }
 
-export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => void }) {
   const { t } = useTranslation();
   const isFinal = error instanceof ApiError && (error.status === 403 || error.status === 404);
   return (
@@ -58,7 +58,7 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   );
 }
 
-export function LoadingState({ label }: { label?: string }) {
+function LoadingState({ label }: { label?: string }) {
   const { t } = useTranslation();
   return (
     <View role="status" className="grow items-center justify-center gap-3 p-8">

@@ -13,7 +13,7 @@ import { formatMoney } from '@/lib/format';
 
 type LinkProps = { requestId: string } & Pick<ButtonProps, 'variant' | 'className'>;
 
-export const openBill = (requestId: string) => router.push(`/requests/${requestId}/bill`);
+const openBill = (requestId: string) => router.push(`/requests/${requestId}/bill`);
 export const openAmountForm = (requestId: string) => router.push(`/requests/${requestId}/amount`);
 
 /** Nothing until there is an amount. */

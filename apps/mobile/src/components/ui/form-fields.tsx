@@ -1,7 +1,7 @@
 import { type Control, type FieldPath, type FieldValues, useController } from 'react-hook-form';
 
 import { TextField, type TextFieldProps } from './text-field';
-import { CheckboxRow, SwitchRow, type ToggleRowProps } from './toggle-rows';
+import { SwitchRow, type ToggleRowProps } from './toggle-rows';
 
 interface Bound<Values extends FieldValues, Parsed> {
   control: Control<Values, unknown, Parsed>;
@@ -27,15 +27,11 @@ export function FormTextField<Values extends FieldValues, Parsed>({
   );
 }
 
-const bindToggle = (Row: typeof SwitchRow) =>
-  function FormToggleRow<Values extends FieldValues, Parsed>({
-    control,
-    name,
-    ...props
-  }: Bound<Values, Parsed> & Omit<ToggleRowProps, 'value' | 'onChange'>) {
-    const { value, onChange } = useController({ control, name }).field;
-    return <Row value={Boolean(value)} onChange={onChange} {...props} />;
-  };
-
-export const FormSwitchRow = bindToggle(SwitchRow);
-export const FormCheckboxRow = bindToggle(CheckboxRow);
+export function FormSwitchRow<Values extends FieldValues, Parsed>({
+  control,
+  name,
+  ...props
+}: Bound<Values, Parsed> & Omit<ToggleRowProps, 'value' | 'onChange'>) {
+  const { value, onChange } = useController({ control, name }).field;
+  return <SwitchRow value={Boolean(value)} onChange={onChange} {...props} />;
+}

@@ -20,7 +20,7 @@ interface LocateOptions {
   ask?: boolean;
 }
 
-export async function findLocationObstacle(): Promise<NoFixReason | null> {
+async function findLocationObstacle(): Promise<NoFixReason | null> {
   if (!(await isLocationSwitchedOn())) return 'switched_off';
   return (await readLocationPermission()) === 'granted' ? null : 'refused';
 }

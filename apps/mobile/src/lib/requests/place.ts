@@ -17,7 +17,7 @@ export interface SavedHome {
   hasAccessNote: boolean;
 }
 
-export interface PlaceOptions {
+interface PlaceOptions {
   kinds: PlaceKind[];
   /** Null while locating, and when only the person can say which place is meant. */
   suggested: PlaceKind | null;

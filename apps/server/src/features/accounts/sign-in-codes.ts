@@ -10,7 +10,7 @@ import { type Budget, refund, spend } from '#platform/limits';
 import { keyedHash } from '#platform/signatures';
 import { transact } from '#platform/work';
 
-export const SIGN_IN_CODE_MESSAGE = 'accounts:notices.code';
+const SIGN_IN_CODE_MESSAGE = 'accounts:notices.code';
 
 const codes = { error: accountErrors.too_many_codes };
 const CODES_PER_NUMBER: Budget = { ...codes, name: 'codes', limit: 5, windowSeconds: 15 * MINUTE };

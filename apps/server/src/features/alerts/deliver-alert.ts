@@ -20,7 +20,7 @@ const TOKEN_LENGTH = 20;
 /** Later than this, an alert would mislead more than it helps. */
 const SEND_WITHIN_SECONDS = 6 * HOUR;
 
-export interface Target {
+interface Target {
   recipient: RecipientRow;
   contact: KnownContact;
 }

@@ -10,14 +10,14 @@ import { type AddressPoint, storeAddressPoints } from './address-points';
 import { createRowReader, type SkipReason } from './address-row';
 import { loadZipCodes } from './zip-codes';
 
-export interface ImportOptions {
+interface ImportOptions {
   country: string;
   /** Forget the addresses loaded before. */
   replace?: boolean;
   onProgress?(rowsRead: number): void;
 }
 
-export interface ImportReport {
+interface ImportReport {
   read: number;
   added: number;
   /** Loaded before, or repeated in the file, as a building is for each of its flats. */

@@ -1,6 +1,6 @@
 import { isDirection, isNumber, isSuffix, keyOf, type Word } from './words';
 
-export interface StreetName {
+interface StreetName {
   /** Equal only for the same street. */
   key: string;
   /** The name without its direction and suffix: what streets are looked up by. */

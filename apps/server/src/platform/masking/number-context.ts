@@ -1,7 +1,7 @@
 import type { Span } from './span';
 
 /** What the words around a number say that it is. */
-export type NumberContext = 'phone' | 'other' | 'unknown';
+type NumberContext = 'phone' | 'other' | 'unknown';
 
 const anyOf = (words: string) => words.trim().split(/\s+/).join('|').replaceAll('_', ' ');
 
