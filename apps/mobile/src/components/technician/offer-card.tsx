@@ -26,9 +26,9 @@ export function OfferCard({ offer }: { offer: TimedOffer }) {
   return (
     <Card testID="offer-card" className="gap-4 border-2 border-info">
       <Countdown offer={offer} />
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <IconDisc solid as={categoryIcons[category]} tone="info" size={56} />
-        <Heading size="xl" className="flex-1">
+        <Heading size="xl" className="min-w-0 shrink grow basis-[10rem]">
           {t(`categories:${category}`)}
         </Heading>
       </View>

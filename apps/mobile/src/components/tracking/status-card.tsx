@@ -23,9 +23,9 @@ export function StatusCard({ request }: { request: TimedRequest }) {
 
   return (
     <Card testID="status-card">
-      <View className="flex-row items-center gap-3">
+      <View className="flex-row flex-wrap items-center gap-3">
         <IconDisc as={statusIcons[status]} tone={statusTones[status]} size={48} solid />
-        <Heading size="lg" className="min-w-0 flex-1" testID="headline">
+        <Heading size="lg" className="min-w-0 shrink grow basis-[10rem]" testID="headline">
           {headline}
         </Heading>
       </View>
