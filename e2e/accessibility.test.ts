@@ -1,3 +1,4 @@
+import { accountRoutes } from '@repair/contract/accounts';
 import { householdRoutes } from '@repair/contract/household';
 import { PHONE_RETURN_URL } from '@repair/contract/provider-sign-in';
 import { billedJob } from '@repair/server/testing/payments';
@@ -56,6 +57,8 @@ test('the screens and pages at which no journey stops have no WCAG violation', a
   const payment = await pay();
   const page = await open(requester, '/household/preview');
   await expect(page.frameLocator('iframe').getByText('12 Elm Street')).toBeVisible();
+  // axe cannot run in this frame, which allows no script. It holds the responder page, checked elsewhere.
+  await page.locator('iframe').evaluate((frame) => frame.remove());
   await expectAccessible(page);
   await page.goto('/app/nowhere');
   await expect(visibleText(page, 'Page not found')).toBeVisible();
@@ -71,12 +74,15 @@ test('the screens and pages at which no journey stops have no WCAG violation', a
     'Test payment': payment.url,
     'This payment is not finished': `/payments/${payment.id}/return`,
     'This link has ended': '/a/unknown',
-    'Demo outbox': '/demo/outbox',
     'Demo ID': `/demo/issuer/authorize?${query}`,
+    'Demo outbox': '/demo/outbox',
   };
   for (const [title, address] of Object.entries(pages)) {
     await page.goto(address);
     await expect(screenTitle(page)).toContainText(title);
     await expectAccessible(page);
   }
+
+  await world.stranger.call(accountRoutes.startSignIn, { body: { phone: '+16175550142' } });
+  await expect(visibleText(page, 'Text to +16175550142')).toBeVisible();
 });

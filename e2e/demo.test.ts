@@ -1,4 +1,14 @@
-import { button, expect, expectAccessible, field, sheet, snap, test, visibleText } from './support';
+import {
+  button,
+  expect,
+  expectAccessible,
+  field,
+  screenTitle,
+  sheet,
+  snap,
+  test,
+  visibleText,
+} from './support';
 import { beginRequest, continueToReview, sendRequest } from './support/requesting';
 
 test.use({ serverOptions: { empty: false } });
@@ -28,4 +38,18 @@ test('with no position, a newcomer is matched at once in the sample town, and wo
   await button(van, 'place me in Sampleton').click();
   await button(van, 'Accept').click();
   await expect(visibleText(van, 'A pipe has burst under the kitchen sink')).toBeVisible();
+
+  await button(van, 'On my way').click();
+  for (const step of ['Arrived', 'Completed']) {
+    await button(van, step).click();
+    await button(sheet(van), 'Yes').click();
+  }
+  await button(van, 'Send amount, Burst pipe').click();
+  await field(van, 'Price of item 1').fill('150');
+  await button(van, /^Send amount$/).click();
+  await expect(screenTitle(van)).toHaveText('Work');
+  await snap(van, 'demo-amount-sent');
+  await button(van, 'Menu').click();
+  await button(van, /^History$/).click();
+  await expect(button(van, 'Burst pipe, Paid, $150.00')).toBeVisible();
 });

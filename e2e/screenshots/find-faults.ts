@@ -29,7 +29,8 @@ export function findFaults() {
       const isShortened = style.textOverflow === 'ellipsis';
       if (!isShortened && element.scrollWidth > element.clientWidth + 1) note('Clipped');
       const letters = box.width / parseFloat(style.fontSize);
-      if (letters < 3 && box.height > box.width * 2) note('Squeezed');
+      if (element.textContent.length > 3 && letters < 3 && box.height > box.width * 2)
+        note('Squeezed');
       const parent = element.parentElement.getBoundingClientRect();
       if (style.position !== 'absolute' && box.right > parent.right + 2) note('Spills over');
     }

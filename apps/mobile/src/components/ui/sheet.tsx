@@ -35,7 +35,8 @@ export function Sheet({ open, onClose, title, children, footer, holdOpen, testID
         className="grow-0"
         contentContainerClassName="gap-4 px-5 pb-4 pt-1"
       >
-        {children}
+        {/* A sheet may be opened from a footer. */}
+        <CappedText value={false}>{children}</CappedText>
       </ScrollView>
       {footer ? (
         <View className="gap-3 px-5 pb-4 pt-1">
