@@ -20,6 +20,8 @@ export async function shoot(page, name, views = Object.keys(VIEWS)) {
     await page.setViewportSize({ width, height });
     await page.emulateMedia({ colorScheme });
     await page.evaluate((size) => (document.documentElement.style.fontSize = size), text);
+    // A long list measures its rows again after a resize.
+    await page.waitForTimeout(150);
     await settle(page);
     await page.screenshot({ path: `${FOLDER}/${name}.${view}.png` });
     const faults = await page.evaluate(findFaults);

@@ -81,9 +81,9 @@ export default function SignInScreen() {
     <Screen title={t('sign_in.title')} headerHidden width="narrow" className="justify-center">
       <Welcome />
       {expired ? <Banner title={t('sign_in.expired')} /> : null}
+      <DemoSignIn onSignedIn={enter} />
       {phoneForm}
       <ProviderButton provider={provider} keep={keep} />
-      <DemoSignIn onSignedIn={enter} />
       <EmergencyDialButton />
       <EmergencyDisclaimer />
     </Screen>

@@ -64,7 +64,7 @@ export function Composer({ threadId }: { threadId: string }) {
           value={draft.text}
           onChangeText={(text) => changeChatDraft(threadId, () => ({ text }))}
           className="ml-1 mr-2 flex-1"
-          inputClassName="capped-text max-h-32 min-h-12 rounded-3xl px-4 py-[11px] web:leading-6 web:[field-sizing:content]"
+          inputClassName="max-h-32 min-h-12 rounded-3xl px-4 py-[11px] web:text-[length:min(1rem,21px)] web:leading-6 web:[field-sizing:content]"
           {...composerInput(send)}
         />
         <IconButton

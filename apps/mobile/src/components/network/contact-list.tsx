@@ -31,11 +31,9 @@ function ContactCard({ contact, onRemove }: { contact: Contact; onRemove: () => 
   const { label, displayPhone, reach } = contact;
   return (
     <Card className="flex-row items-center pr-2" testID={`contact-${label}`}>
-      <Avatar name={label} size={48} />
+      <Avatar name={label} />
       <View className="flex-1">
-        <Text variant="strong" className="text-lg">
-          {label}
-        </Text>
+        <Text variant="strong">{label}</Text>
         <Text variant="small">{displayPhone ?? t('contacts.by_code')}</Text>
         <StatusPill label={t(`reach.${reach}`)} {...reachLooks[reach]} className="mt-1.5" />
       </View>

@@ -12,7 +12,6 @@ export interface Page {
   body: Html;
   /** This page's own CSS, which may use the variables below. */
   styles?: string;
-  head?: Html;
   /** Runs inline, and may fetch from this server. The page must work without it. */
   script?: string;
   demo?: boolean;
@@ -42,9 +41,9 @@ const headersFor = ({ script }: Page) => ({
 });
 
 /** A whole document in one request: no script, font or image to fetch. */
-export const renderPage = ({ language, title, body, styles = '', head, script, demo }: Page) =>
+export const renderPage = ({ language, title, body, styles = '', script, demo }: Page) =>
   // prettier-ignore
-  html`<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${new Html(BASE_STYLES + styles)}</style>${head}</head><body><main>${demo && html`<p class="demo">${translate(language, 'common:demo_notice')}</p>`}${body}</main>${script && new Html(`<script>${script}</script>`)}</body></html>`
+  html`<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${new Html(BASE_STYLES + styles)}</style></head><body><main>${demo && html`<p class="demo">${translate(language, 'common:demo_notice')}</p>`}${body}</main>${script && new Html(`<script>${script}</script>`)}</body></html>`
     .markup;
 
 export const sendPage = (reply: FastifyReply, page: Page) =>
