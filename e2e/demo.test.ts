@@ -45,6 +45,7 @@ test('with no position, a newcomer is matched at once in the sample town, and wo
     await button(sheet(van), 'Yes').click();
   }
   await button(van, 'Send amount, Burst pipe').click();
+  await field(van, /^Item 1/).fill('Repair');
   await field(van, 'Price of item 1').fill('150');
   await button(van, /^Send amount$/).click();
   await expect(screenTitle(van)).toHaveText('Work');
