@@ -9,6 +9,7 @@ import { defineRoutes } from './route';
 export const DEFAULT_RADIUS_KM = 25;
 export const MAX_RADIUS_KM = 80;
 export const MAX_DOCUMENTS = 20;
+export const INSURANCE_WARNING_DAYS = 30;
 export const MAX_FIX_ACCURACY_M = 5000;
 export const FIX_WARNING_SECONDS = 10 * 60;
 export const FIX_STALE_SECONDS = 15 * 60;

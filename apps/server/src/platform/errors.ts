@@ -57,3 +57,14 @@ export function checkInput<Schema extends z.ZodType>(
     values: { field, problem: describeIssue(issue) },
   });
 }
+
+/** False if `attempt` is refused. Any other error is still thrown. */
+export async function isAllowed(attempt: Promise<void>) {
+  try {
+    await attempt;
+    return true;
+  } catch (error) {
+    if (error instanceof Refusal) return false;
+    throw error;
+  }
+}

@@ -1,7 +1,7 @@
 import { DAY } from './clock';
 import type { Context } from './context';
 import type { OutboxTable } from './database/tables';
-import { Refusal } from './errors';
+import { isAllowed } from './errors';
 import { spend } from './limits';
 
 export const DAILY_TEXTS = { normal: 200, urgent: 500 };
@@ -14,12 +14,6 @@ type Text = Pick<OutboxTable, 'recipient' | 'priority' | 'message'>;
 /** Counts a text to a number, so that raising and cancelling requests cannot run up a bill. */
 export async function hasRoomForText(context: Context, { recipient, priority, message }: Text) {
   if (HAS_OWN_BUDGET.test(message)) return true;
-  const name = `${priority} texts`;
-  try {
-    await spend(context, { name, limit: DAILY_TEXTS[priority], windowSeconds: DAY }, recipient);
-    return true;
-  } catch (error) {
-    if (error instanceof Refusal) return false;
-    throw error;
-  }
+  const budget = { name: `${priority} texts`, limit: DAILY_TEXTS[priority], windowSeconds: DAY };
+  return isAllowed(spend(context, budget, recipient));
 }

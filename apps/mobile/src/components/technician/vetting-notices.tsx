@@ -1,4 +1,4 @@
-import type { Technician } from '@repair/contract/technicians';
+import { INSURANCE_WARNING_DAYS, type Technician } from '@repair/contract/technicians';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import Hourglass from 'lucide-react-native/icons/hourglass';
@@ -9,8 +9,6 @@ import { Button } from '@/components/ui/button';
 import { formatDate } from '@/lib/format';
 
 import { editDetails } from './business-section';
-
-const INSURANCE_WARNING_DAYS = 30;
 
 export function InsuranceNotice({ technician }: { technician: Technician }) {
   const { t } = useTranslation('technician');

@@ -1,7 +1,7 @@
 import { alertErrors } from '@repair/contract/alerts';
 
 import { DAY } from '#platform/clock';
-import { Refusal } from '#platform/errors';
+import { isAllowed } from '#platform/errors';
 import { type Budget, spend, spendEach } from '#platform/limits';
 import type { Work } from '#platform/work';
 
@@ -31,16 +31,6 @@ function budget(alert: Budgeted, counted: keyof typeof DAILY.safe) {
 
 export const spendAlert = (work: Work, alert: Budgeted) =>
   spend(work, budget(alert, 'alerts'), alert.user_id);
-
-async function isAllowed(spending: Promise<void>) {
-  try {
-    await spending;
-    return true;
-  } catch (error) {
-    if (error instanceof Refusal) return false;
-    throw error;
-  }
-}
 
 /** Counts them all in one statement, and asks after each only if one of them was past the limit. */
 async function withinLimit(work: Work, limit: Budget, phones: string[], prefix = '') {

@@ -1,11 +1,10 @@
-import { setTimeout as wait } from 'node:timers/promises';
-
 import { commonErrors } from '@repair/contract/errors';
 import { sql } from 'kysely';
 
 import { secondsBetween } from '#platform/clock';
 import type { Context } from '#platform/context';
 import { Refusal } from '#platform/errors';
+import { withinTime } from '#platform/time-limit';
 
 const ANSWER_WITHIN_MS = 5000;
 const MAX_OVERDUE_SECONDS = 10;
@@ -23,10 +22,9 @@ const oldestWaiting = sql<{ deadline: Date | null; notice: Date | null }>`
 
 /** Being behind is still a 200: the app takes anything else to mean that it is offline. */
 export async function checkHealth({ db, clock }: Context) {
-  const answer = await Promise.race([
-    oldestWaiting.execute(db).catch(() => undefined),
-    wait(ANSWER_WITHIN_MS, undefined, { ref: false }),
-  ]);
+  const answer = await withinTime(ANSWER_WITHIN_MS, oldestWaiting.execute(db)).catch(
+    () => undefined,
+  );
   const oldest = answer?.rows[0];
   if (!oldest) throw new Refusal(commonErrors.unavailable);
   const secondsSince = (time: Date | null) =>

@@ -1,16 +1,17 @@
+import { INSURANCE_WARNING_DAYS } from '@repair/contract/technicians';
+
 import { addSeconds, calendarDateOf, DAY, secondsBetween } from '#platform/clock';
 import { handleDueRows, type Sweep, SWEEP_BATCH } from '#platform/deadlines';
 
 import { updateTechnician } from './rows';
 
-const FIRST_WARNING_DAYS = 30;
 // The last is the day after expiry, when cover has lapsed.
 const LATER_WARNING_DAYS = [7, 1, -1];
 
 const daysBefore = (date: string, days: number) =>
   calendarDateOf(addSeconds(new Date(date), -days * DAY));
 
-export const firstWarningDate = (expiry: string) => daysBefore(expiry, FIRST_WARNING_DAYS);
+export const firstWarningDate = (expiry: string) => daysBefore(expiry, INSURANCE_WARNING_DAYS);
 
 /** Only tells. Matching reads the expiry date itself, so a lapse needs no sweep to take effect. */
 export const warnOfInsuranceExpiry: Sweep = {
