@@ -32,7 +32,7 @@ export async function transact<Result>(
   }
 }
 
-export type Outcome<Result> = { result: Result | undefined } | { error: unknown };
+type Outcome<Result> = { result: Result | undefined } | { error: unknown };
 
 /**
  * One transaction for many items, whose results `job` gives in order. If it fails they are tried

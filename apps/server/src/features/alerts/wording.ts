@@ -1,6 +1,6 @@
 import { type AlertPlace, coordinatesOf, sourceOfFix } from '@repair/contract/alerts';
 import type { Language } from '@repair/contract/languages';
-import { formatDistanceStrict } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
 import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 

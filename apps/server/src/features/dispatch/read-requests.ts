@@ -5,7 +5,7 @@ import { sql } from 'kysely';
 import { batched, inOrderOf } from '#platform/batcher';
 import type { Context } from '#platform/context';
 import { found } from '#platform/errors';
-import { PAGE_PROBE, readCursor, toPage } from '#platform/paging';
+import { olderThan, PAGE_PROBE, readCursor, toPage } from '#platform/paging';
 
 import { offerView } from './offer-view';
 import { type FullRequest, requestsInFull } from './request-query';
@@ -36,7 +36,7 @@ export async function listRequests(
   const cursor = readCursor(query.cursor);
   const latestAs = (member: string) => sql`(
     select id from requests where ${sql.ref(member)} = ${readerId}
-    ${cursor ? sql`and (created_at, id) < (${cursor.at}, ${cursor.id})` : sql``}
+    and ${olderThan(cursor, 'created_at')}
     ${query.only ? sql`and status not in ('paid', 'cancelled')` : sql``}
     order by created_at desc, id desc limit ${PAGE_PROBE}
   )`;

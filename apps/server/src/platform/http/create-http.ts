@@ -15,6 +15,11 @@ export const MAX_BODY_BYTES = 256 * 1024;
 // Long enough for a photo on one bar of signal.
 const REQUEST_TIMEOUT_MS = 5 * 60_000;
 
+// The contract's schemas do the checking. Fastify's own compilers would only slow the start.
+const noCompiler = () => () => {
+  throw new Error('Declare a route and its schemas in the contract.');
+};
+
 function acceptBodies(http: FastifyInstance) {
   const parseJson = http.getDefaultJsonParser('error', 'error');
   const asText = { parseAs: 'string' } as const;
@@ -34,6 +39,9 @@ export async function createHttp({ settings, log, clock }: Context) {
   const http = fastify({
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    schemaController: {
+      compilersFactory: { buildValidator: noCompiler, buildSerializer: noCompiler },
+    },
     trustProxy: settings.trustProxy,
     frameworkErrors: (error, _request, reply) => void sendRefusal(reply, toRefusal(error, log)),
   });

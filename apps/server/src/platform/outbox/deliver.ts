@@ -6,6 +6,7 @@ import { addSeconds } from '../clock';
 import type { Context } from '../context';
 import { hasRoomForText } from '../text-cap';
 import { translate } from '../texts';
+import { withinTime } from '../time-limit';
 import type { Claimed } from './claim';
 import { forSms } from './sms-alphabet';
 
@@ -39,12 +40,6 @@ function send({ providers: { notifier }, settings }: Context, row: Claimed) {
   });
 }
 
-const withinTimeout = <Result>(pending: Promise<Result>) =>
-  new Promise<Result>((resolve, reject) => {
-    const timer = setTimeout(() => reject(new Error('no answer')), SEND_TIMEOUT_MS);
-    pending.then(resolve, reject).finally(() => clearTimeout(timer));
-  });
-
 /** `hasFallback` says that a text follows a failure, so trying again would only lose time. */
 export async function deliver(
   context: Context,
@@ -58,7 +53,7 @@ export async function deliver(
   if (row.channel === 'sms' && row.attempts === 1 && !(await hasRoomForText(context, row)))
     return { row, state: 'failed', reason: 'text_limit' };
   try {
-    const state = await withinTimeout(send(context, row));
+    const state = await withinTime(SEND_TIMEOUT_MS, send(context, row));
     if (state === 'sent' || state === 'queued') return { row, state };
     // A wrong gateway password would otherwise go unnoticed.
     if (row.channel === 'sms') context.log.warn({ message: row.message }, 'text refused');
