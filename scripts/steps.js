@@ -1,5 +1,6 @@
-import { spawnSync } from 'node:child_process';
+import { spawn, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync, mkdirSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -20,6 +21,14 @@ export function run(command, { env, ...options } = {}) {
     ...options,
   });
   if (status !== 0) process.exit(status ?? 1);
+}
+
+/** Runs shell commands side by side to their ends, and exits if any fails. */
+export async function runTogether(...commands) {
+  const endings = await Promise.all(
+    commands.map((command) => once(spawn(command, { shell: true, stdio: 'inherit' }), 'exit')),
+  );
+  if (endings.some(([status]) => status !== 0)) process.exit(1);
 }
 
 export const filesUnder = (entry) =>

@@ -1,15 +1,13 @@
 import { findBrowser } from './find-browser.js';
-import { announce, run } from './steps.js';
+import { announce, installPackages, run, runTogether } from './steps.js';
 
-run('node scripts/build.js');
+installPackages();
 if (!findBrowser()) {
   announce('Installing Chromium');
   run('npx playwright install chromium');
 }
-announce('Lint and formatting');
-run('npm run --silent lint');
-announce('Types');
-run('npm run --silent types');
+announce('Lint, formatting and types, beside the build');
+await runTogether('node scripts/build.js', 'npm run --silent lint && npm run --silent types');
 announce('Server tests');
 run('npm run --silent test:server');
 announce('App tests on the iOS and Android presets');

@@ -1,9 +1,12 @@
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 
 const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+/** Only colour differs between the themes. */
+const RULES = { light: WCAG_22_AA, dark: ['color-contrast', 'link-in-text-block'] };
+const AXE = readFileSync(new URL(import.meta.resolve('axe-core/axe.min.js')), 'utf8');
 
 /** Half-way through a fade, nothing has its true colour. */
 export const settle = (page) =>
@@ -32,18 +35,22 @@ export async function snap(page, name) {
   );
 }
 
+async function loadAxe(frame) {
+  if (!(await frame.evaluate(() => 'axe' in window))) await frame.evaluate(AXE);
+}
+
 /** No WCAG 2.2 AA violation, in either theme. With a name, it also takes the screenshots. */
 export async function expectAccessible(page, name?) {
   if (name) await snap(page, name);
+  // A frame may close meanwhile.
+  await Promise.allSettled(page.frames().map(loadAxe));
   await inBothThemes(page, async (theme) => {
-    // Only colour differs between the themes. Legacy mode spares a second page for each run.
-    const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-    if (theme === 'dark') axe.withRules(['color-contrast', 'link-in-text-block']);
-    else axe.withTags(WCAG_22_AA);
-    const { violations } = await axe.analyze();
-    const found = violations.flatMap(({ id, nodes }) =>
-      nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
-    );
+    const found = await page.evaluate(async (runOnly) => {
+      const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+      return violations.flatMap(({ id, nodes }) =>
+        nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
+      );
+    }, RULES[theme]);
     expect(found, `accessibility in the ${theme} theme`).toEqual([]);
   });
 }

@@ -27,6 +27,8 @@ export const network = {
   },
   /** Breaks the socket and any call under way, without the phone noticing a change of network. */
   dropConnections,
+  /** No call is under way, and no socket is open. */
+  isQuiet: () => connections.size === 0,
   /** The calls so far that start with this text, such as `POST /technician/location`. */
   calls: (start = '') => link.calls.filter((call) => call.startsWith(start)),
 };

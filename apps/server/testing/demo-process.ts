@@ -5,6 +5,9 @@ import path from 'node:path';
 
 import { createWorld, SUPPORT_PHONE } from './world';
 
+/** Optimising the embedded database's WebAssembly takes longer than a test's server lives. */
+export const QUICK_START = ['--liftoff-only'];
+
 function findCli(directory = process.cwd()) {
   const cli = path.join(directory, 'dist/cli.js');
   if (existsSync(cli)) return cli;
@@ -27,7 +30,7 @@ export const runCli = (args, env = {}) =>
 
 /** Runs a command of the built bin until its output gives an address that matches `announcement`. */
 async function startCli(args, env, announcement, cli = findCli()) {
-  const child = spawn(process.execPath, [cli, ...args], { env: environment(env) });
+  const child = spawn(process.execPath, [...QUICK_START, cli, ...args], { env: environment(env) });
   const exited = new Promise((resolve) => child.once('close', resolve));
   let output = '';
   for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));

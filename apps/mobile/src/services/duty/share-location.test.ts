@@ -65,9 +65,11 @@ test('with the app closed, the task posts the newest fix with its age, at the pa
   const technician = await openOnDuty();
   const start = fakeLocation.position;
   const { id, requester } = await world.job({ technician, ...north(5, start) });
-  await waitFor(() => expect(pace()).toBe(10_000));
+  await waitFor(() => expect([sharing().duty, pace()]).toEqual(['on_job', 10_000]));
   leaveApp();
   closeApp();
+  // The fix that the job asked for must arrive before the clock moves, or it would be the newest.
+  await waitFor(() => expect(network.isQuiet()).toBe(true));
   await world.advance(60);
   const seen = async () => (await requester.call(requestRoutes.get, { params: { id } })).technician;
 

@@ -9,7 +9,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { addSeconds, MINUTE } from '#platform/clock';
 import { addContact, personWithApp, readAlert, sendAlert } from '#testing/alerts';
 import { createClient } from '#testing/client';
-import { scratchDir } from '#testing/demo-process';
+import { QUICK_START, scratchDir } from '#testing/demo-process';
 import { createScratchDatabase, POSTGRES_URL } from '#testing/postgres';
 import { START_TIME } from '#testing/test-server';
 import { createWorld } from '#testing/world';
@@ -43,7 +43,7 @@ async function prepareServer() {
       SEED: `${lives}`,
       NOW: addSeconds(START_TIME, lives++ * MINUTE).toISOString(),
     };
-    child = fork(FLAKY_SERVER, { env, execArgv: ['--import', 'tsx'] });
+    child = fork(FLAKY_SERVER, { env, execArgv: [...QUICK_START, '--import', 'tsx'] });
     exited = once(child, 'exit');
     const [url] = await Promise.race([once(child, 'message'), exited]);
     return { ...createWorld(url), exited };
