@@ -31,10 +31,13 @@ async function recordScans(work: Work, ids: string[]) {
 
 /** Records scans behind the page's back: a reader never waits for the write, or fails with it. */
 export function createScanLog(context: Context) {
-  const write = createBatcher(async (ids: string[]) => {
-    await transact(context, (work) => recordScans(work, ids));
-    return [];
-  }, { restMs: 25 });
+  const write = createBatcher(
+    async (ids: string[]) => {
+      await transact(context, (work) => recordScans(work, ids));
+      return [];
+    },
+    { restMs: 25 },
+  );
   let lastWrite: Promise<unknown> = Promise.resolve();
 
   return {

@@ -39,15 +39,16 @@ export function createOutbox(context: Context) {
     tasks.add(tracked);
   }
 
-  const record = createBatcher<Attempt, never>((attempts) =>
-    transact(context, async (work) => {
-      const settled = await settle(work, attempts);
-      for (const [kind, listener] of listeners) {
-        const theirs = settled.filter(({ row }) => kindOf(row) === kind);
-        if (theirs.length > 0) await listener(work, theirs);
-      }
-      return [];
-    }),
+  const record = createBatcher<Attempt, never>(
+    (attempts) =>
+      transact(context, async (work) => {
+        const settled = await settle(work, attempts);
+        for (const [kind, listener] of listeners) {
+          const theirs = settled.filter(({ row }) => kindOf(row) === kind);
+          if (theirs.length > 0) await listener(work, theirs);
+        }
+        return [];
+      }),
     WHEN_CROWDED,
   );
 
