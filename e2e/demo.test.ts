@@ -40,10 +40,12 @@ test('with no position, a newcomer is matched at once in the sample town, and wo
   await expect(visibleText(van, 'A pipe has burst under the kitchen sink')).toBeVisible();
 
   await button(van, 'On my way').click();
-  for (const step of ['Arrived', 'Completed']) {
-    await button(van, step).click();
-    await button(sheet(van), 'Yes').click();
-  }
+  await button(van, 'Arrived').click();
+  await button(sheet(van), 'Yes').click();
+  await expect(button(van, /^Send amount$/)).toBeVisible();
+  await expect(van.getByTestId('unsent-steps')).toBeHidden();
+  await button(van, 'Completed').click();
+  await button(sheet(van), 'Yes').click();
   await button(van, 'Send amount, Burst pipe').click();
   await field(van, /^Item 1/).fill('Repair');
   await field(van, 'Price of item 1').fill('150');

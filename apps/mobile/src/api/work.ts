@@ -1,7 +1,7 @@
 import { type Offer, offerRoutes, type Work } from '@repair/contract/offers';
 import { isJob, type JobStep } from '@repair/contract/request-status';
 import { type RepairRequest, requestRoutes } from '@repair/contract/requests';
-import { queryOptions, useMutation, useQuery } from '@tanstack/react-query';
+import { notifyManager, queryOptions, useMutation, useQuery } from '@tanstack/react-query';
 
 import { call } from '@/api/client';
 import { queryClient, refreshQueries, replaceQueryData } from '@/api/query-client';
@@ -70,4 +70,6 @@ export async function sendJobStep(requestId: string, status: JobStep, signal?: A
   });
   if (queryClient.getQueryData(workQuery.queryKey)?.job?.id === job.id) showJob(job);
   refreshWork();
+  // Screens hear of the new status a tick later. Leaving the queue first would show the old step.
+  await new Promise<void>((resolve) => notifyManager.schedule(resolve));
 }
