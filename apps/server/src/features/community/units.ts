@@ -6,8 +6,8 @@ import { INVITE_CODE_LENGTH } from '@repair/contract/network';
 import type { Place } from '@repair/contract/places';
 
 import { randomCode } from '#features/alerts/basics';
-import { readRequest } from '#features/dispatch/read-requests';
 import { submitRequest } from '#features/dispatch/submit-request';
+import { requestView } from '#features/dispatch/views';
 import { geocode } from '#features/places/geocode';
 import { addSeconds, DAY } from '#platform/clock';
 import type { Context } from '#platform/context';
@@ -162,12 +162,12 @@ export async function raiseRequest(
   const { address, label, place } = found(
     await unitOf(context, organisation, unitId).executeTakeFirst(),
   );
-  const id = await submitRequest(context, managerId, {
+  const request = await submitRequest(context, managerId, {
     ...given,
     ...place,
     address,
     accessDetails: label,
     unitId,
   }).catch(refuseOn('requests_unit_id_fkey', new Refusal(commonErrors.not_found)));
-  return readRequest(context, id, managerId);
+  return requestView(context, request, managerId);
 }

@@ -79,12 +79,13 @@ function announce(work: Work, move: Move) {
   }
 }
 
-/** The one way in which a status changes. */
+/** The one way in which a status changes. Gives the rows as they now stand. */
 export async function changeStatuses(work: Work, moves: Move[]) {
-  if (moves.length === 0) return;
+  if (moves.length === 0) return [];
   moves.forEach(checkPath);
   await store(work, moves);
   for (const move of moves) announce(work, move);
+  return moves.map(rowAfter);
 }
 
 export async function changeStatus(

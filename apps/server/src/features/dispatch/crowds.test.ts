@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { requestRoutes } from '@repair/contract/requests';
 import { expect, test } from 'vitest';
 
-import { holders } from '#testing/dispatch';
+import { holders, readRequest } from '#testing/dispatch';
 import { useTestServer } from '#testing/test-server';
 import { HOME, north } from '#testing/world';
 
@@ -43,4 +43,12 @@ test('one who is refused takes down nobody who asked at the same moment', async 
   expect(outcomes.splice(1, 1)).toEqual(['429 too_many_requests']);
   expect(new Set(outcomes)).toEqual(new Set([await submit(others[0])]));
   expect(await world.db.selectFrom('requests').select('id').execute()).toHaveLength(66);
+});
+
+test('the answer to a new request, matched or not, is what a read then gives', async () => {
+  await world.technician();
+  const people = await times(2, (n) => world.person({ displayName: `Neighbour ${n}` }));
+  const answers = await Promise.all(people.map((person) => world.submit(person)));
+  expect(answers.map(({ status }) => status).sort()).toEqual(['dispatched', 'unmatched']);
+  expect(await times(2, (n) => readRequest(people[n], answers[n].id))).toEqual(answers);
 });

@@ -15,10 +15,11 @@ const SEARCH_SECONDS = 2 * HOUR;
 const hasOffersLeft = (request: RequestRow) => request.offers_made < MAX_AUTOMATIC_OFFERS;
 
 /** Offers a request that has no offer or technician to the closest candidate, or hands it to support. */
-export const offerNext = (work: Work, request: RequestRow, cause: Cause = {}) =>
-  offerEachNext(work, [request], cause);
+export async function offerNext(work: Work, request: RequestRow, cause: Cause = {}) {
+  await offerEachNext(work, [request], cause);
+}
 
-/** The same for many. Where two want one technician, the earlier in the list gets them. */
+/** The same for many, giving those that changed. Where two want one technician, the earlier wins. */
 export async function offerEachNext(work: Work, requests: RequestRow[], cause: Cause = {}) {
   const offered = await offerToClosest(work, requests.filter(hasOffersLeft));
   const moves: WaitingMove[] = [];
@@ -31,7 +32,7 @@ export async function offerEachNext(work: Work, requests: RequestRow[], cause: C
       moves.push({ ...cause, request, status: 'unmatched', changes });
     }
   }
-  await markWaiting(work, moves);
+  return markWaiting(work, moves);
 }
 
 /** The item stays open, and its deadlines stand, until someone accepts. */
@@ -60,10 +61,10 @@ function pathOf({ request, status }: WaitingMove): Move['path'] {
 }
 
 /** Moves requests to a waiting status from wherever they stand, dropping any technician they had. */
-export async function markWaiting(work: Work, moves: WaitingMove[]) {
+export function markWaiting(work: Work, moves: WaitingMove[]) {
   if (moves.some(({ request, status }) => ![status, 'submitted'].includes(request.status)))
     refreshSupport(work);
-  await changeStatuses(
+  return changeStatuses(
     work,
     moves.map((move) => ({
       ...move,

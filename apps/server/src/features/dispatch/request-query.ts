@@ -4,7 +4,7 @@ import { type InferResult, sql } from 'kysely';
 import type { TechnicianRow } from '#features/technicians/tables';
 import type { Context } from '#platform/context';
 
-import type { PhotoRow } from './tables';
+import type { PhotoRow, RequestRow } from './tables';
 
 type JoinedTechnician = Omit<TechnicianRow, 'location_at'> & {
   name: string;
@@ -36,3 +36,16 @@ export const requestsInFull = ({ db }: Context) =>
     ]);
 
 export type FullRequest = InferResult<ReturnType<typeof requestsInFull>>[number];
+
+/** What the query would give for a request made in this instant, which spares a dispatch the read. */
+export const newInFull = (request: RequestRow, requesterName: string): FullRequest => ({
+  ...request,
+  requester_name: requesterName,
+  events: (['submitted', 'matching', request.status] as const).map((status) => ({
+    status,
+    at: request.created_at.toISOString(),
+  })),
+  photos: [],
+  technician: null,
+  offered_by_support: false,
+});

@@ -18,10 +18,11 @@ import { lockRequestAs } from './rows';
 import { submitRequest } from './submit-request';
 import { createTracker } from './tracking';
 import { adviseTryingElsewhere, keepSearching } from './unmatched';
+import { requestView } from './views';
 
 const requesterSide: Feature = ({ context, route }) => {
   route(requestRoutes.submit, async ({ caller, body }) =>
-    readRequest(context, await submitRequest(context, caller.id, body), caller.id),
+    requestView(context, await submitRequest(context, caller.id, body), caller.id),
   );
 
   route(requestRoutes.list, ({ caller, query }) => listRequests(context, caller.id, query));

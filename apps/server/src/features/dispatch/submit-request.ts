@@ -16,6 +16,7 @@ import { sha256 } from '#platform/signatures';
 import { transactTogether, type Work } from '#platform/work';
 
 import { offerEachNext } from './offer-next';
+import { newInFull, requestsInFull } from './request-query';
 import type { RequestRow } from './tables';
 
 // Enough for a manager in a storm.
@@ -72,7 +73,7 @@ async function insertRequests(work: Work, drafts: Draft[]) {
   }));
   const columns = sql.raw(`id, requester_id, content_hash, lat, lng, precision, category,
     description, address, access_details, share_access_note, unit_id, household_id`);
-  const { rows } = await sql<RequestRow>`
+  const { rows } = await sql<RequestRow & { name: string }>`
     with request as (
       insert into requests (${columns}, status, created_at)
       select ${columns}, 'submitted', ${work.now}
@@ -82,7 +83,9 @@ async function insertRequests(work: Work, drafts: Draft[]) {
     ), event as (
       insert into request_events (request_id, status, at) select id, status, created_at from request
     )
-    select * from request`.execute(work.db);
+    select *, (select display_name from users where id = requester_id) as name from request`.execute(
+    work.db,
+  );
   return rows;
 }
 
@@ -95,13 +98,11 @@ async function storeAndOffer(work: Work, drafts: Draft[]) {
     REQUESTS,
     fresh.map((request) => request.requester_id),
   );
-  await offerEachNext(work, fresh);
+  const offered = await offerEachNext(work, fresh);
   const stored =
     fresh.length === drafts.length
-      ? fresh
-      : await work.db
-          .selectFrom('requests')
-          .selectAll()
+      ? offered.map((request, index) => newInFull(request, fresh[index]?.name ?? ''))
+      : await requestsInFull(work)
           .where('id', '=', sql<string>`any(${ids})`)
           .execute();
   return inOrderOf(ids, stored, 'id');
@@ -112,12 +113,12 @@ const store = batched(
   { maxSize: 100, atOnce: 2 },
 );
 
-/** Stores the request and makes its first offer in one transaction, and gives its id. */
+/** Stores the request and makes its first offer in one transaction. */
 export async function submitRequest(context: Context, requesterId: string, input: Submission) {
   const draft = await draftOf(context, requesterId, input);
   const outcome = found(await store(context, draft));
   if ('error' in outcome) throw outcome.error;
   const stored = found(outcome.result?.requester_id === requesterId ? outcome.result : undefined);
   if (stored.content_hash !== draft.content_hash) throw new Refusal(commonErrors.id_reused);
-  return draft.id;
+  return stored;
 }

@@ -79,7 +79,7 @@ async function share(context: Context, job: Job, { lat, lng, ageMs = 0 }: Fix) {
 
 /** Stores fixes in batches, and passes each on to the requester until the technician is on site. */
 export function createTracker(context: Context) {
-  const store = createBatcher((fixes: TimedFix[]) => storeFixes(context, fixes));
+  const store = createBatcher((fixes: TimedFix[]) => storeFixes(context, fixes), { restMs: 4 });
 
   return async function reportFix(id: string, fix: Fix) {
     if ((fix.accuracyM ?? 0) > MAX_FIX_ACCURACY_M)

@@ -65,7 +65,7 @@ export function createSockets(context: Context, authenticate: Authenticate) {
     const language = languageOf(upgrade);
     const signInTimer = setTimeout(() => socket.terminate(), SIGN_IN_WITHIN_MS);
     let token: string | undefined;
-    let queue = Promise.resolve();
+    let queue: Promise<void> | undefined;
     let waiting = 0;
 
     async function handle(frame: ClientFrame) {
@@ -106,14 +106,17 @@ export function createSockets(context: Context, authenticate: Authenticate) {
         // It could not be signed in just now; closing tells the client to try again.
         else if (frame?.type === 'auth' && token === undefined) socket.close();
       }
-      if (--waiting === 0) socket.resume();
+      if (--waiting > 0) return;
+      // Kept until the next frame, it would outlive the young heap and make for long collections.
+      queue = undefined;
+      socket.resume();
     }
 
     // One at a time, so that a socket's messages keep their order.
     socket.on('message', (data) => {
       if (socket.readyState !== socket.OPEN) return;
       if (++waiting > MAX_WAITING_FRAMES) socket.pause();
-      queue = queue.then(() => receive(data));
+      queue = (queue ?? Promise.resolve()).then(() => receive(data));
     });
     socket.once('close', () => clearTimeout(signInTimer));
     dropWhenSilent(socket);
