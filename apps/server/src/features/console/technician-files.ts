@@ -55,10 +55,12 @@ export function searchTechnicians({ db }: Context, search: string) {
   const firstMatches = (column: string) => {
     const key = sql`lower(${sql.ref(column)}) collate "C"`;
     return sql`array(
-      select user_id from technicians
-      where ${key} between lower(${search}) and lower(${search}) || chr(1114111)
+      select user_id from (
+        select user_id, ${key} as key from technicians
+        where ${key} >= lower(${search}) order by ${key} limit ${sql.lit(MAX_MATCHES)}
+      ) as following
+      where starts_with(key, lower(${search}))
         and (select deletion_requested_at from users where id = user_id) is null
-      order by ${key} limit ${sql.lit(MAX_MATCHES)}
     )`;
   };
   return db

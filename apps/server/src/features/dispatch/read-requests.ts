@@ -63,9 +63,14 @@ export async function readWork(context: Context, technicianId: string): Promise<
     .where('state', '=', sql.lit('live'))
     .where('expires_at', '>', context.clock.now())
     .executeTakeFirst();
+  // Asked apart, each has an index; an `or` would walk the technician's whole history.
+  const ids = sql<string>`any(array(
+    select id from requests where technician_id = ${technicianId} and ${ON_JOB}
+    union all
+    select id from requests where technician_id = ${technicianId} and status = 'completed' and billed_at is null
+  ))`;
   const rows = await requestsInFull(context)
-    .where('technician_id', '=', technicianId)
-    .where(sql<boolean>`(${ON_JOB} or (status = 'completed' and billed_at is null))`)
+    .where('id', '=', ids)
     .orderBy(sql`completed_at desc nulls first`)
     .limit(PAGE_SIZE)
     .execute();
