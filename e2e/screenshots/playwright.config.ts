@@ -6,5 +6,6 @@ export default defineConfig(browserTests, {
   testDir: '.',
   testMatch: '*.shots.ts',
   outputDir: '../../test-results/screenshots',
+  use: { locale: process.env.SCREENSHOT_LOCALE ?? 'en-US' },
   timeout: 900_000,
 });

@@ -107,7 +107,7 @@ test('every public page', async ({ world, open }) => {
     outbox: `${world.url}/demo/outbox`,
   };
   const page = await open(null, '/sign-in');
-  await button(page, 'Continue with Demo ID').click();
+  await button(page, 'Demo ID').click();
   await page.waitForURL(/issuer/);
   await shoot(page, 'page-provider');
   for (const [name, address] of Object.entries(addresses)) {

@@ -33,5 +33,5 @@ export async function shoot(page, name, views = Object.keys(VIEWS)) {
 export async function loaded(page) {
   await page.getByRole('heading').first().waitFor();
   await page.waitForLoadState('networkidle');
-  await expect(page.getByRole('status').filter({ hasText: 'Loading' })).toHaveCount(0);
+  await expect(page.getByRole('status').filter({ hasText: /Loading|Cargando/ })).toHaveCount(0);
 }

@@ -14,6 +14,7 @@ export const user = z.object({
   /** Empty until onboarding. */
   displayName: z.string(),
   phone: z.string(),
+  displayPhone: z.string(),
   smsOptIn: z.boolean(),
   pushOptIn: z.boolean(),
   /** Of the pushes and texts sent to this account. */

@@ -1,7 +1,18 @@
-import { formatAgo, formatDate, formatDistance, formatDuration, formatMoney } from './format';
+import {
+  formatAgo,
+  formatDate,
+  formatDistance,
+  formatDuration,
+  formatMargin,
+  formatMoney,
+} from './format';
 
 test('distances are in miles in the United States, and never zero', () => {
   expect([0, 3, 80].map(formatDistance)).toEqual(['0.1 mi', '1.9 mi', '50 mi']);
+});
+
+test('a margin of error is in feet there, and rounded up', () => {
+  expect([10, 100].map(formatMargin)).toEqual(['33 ft', '329 ft']);
 });
 
 test('money follows the minor unit of its currency', () => {

@@ -1,4 +1,4 @@
-import { localDistance } from '@repair/contract/distance';
+import { localDistance, localMargin } from '@repair/contract/distance';
 import { minorDigits } from '@repair/contract/money';
 import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { isToday } from 'date-fns/isToday';
@@ -40,6 +40,12 @@ export function formatDistance(km: number) {
   const { unit, length } = localDistance(km, deviceRegion());
   const value = formatNumber(length);
   return i18n.t(unit === 'mile' ? 'units.miles' : 'units.kilometres', { value });
+}
+
+/** "33 ft" or "10 m". */
+export function formatMargin(metres: number) {
+  const { unit, length } = localMargin(metres, deviceRegion());
+  return i18n.t(`units.${unit}`, { value: length });
 }
 
 const moneyFormat = (currency: string) =>

@@ -1,4 +1,8 @@
-import { type CountryCode, parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import {
+  type CountryCode,
+  formatIncompletePhoneNumber,
+  parsePhoneNumberFromString,
+} from 'libphonenumber-js/max';
 
 /** Reads a number as people type it: any punctuation, with or without a country code or 00. */
 export function parsePhone(typed: string, country: CountryCode) {
@@ -7,3 +11,6 @@ export function parsePhone(typed: string, country: CountryCode) {
     .map((candidate) => parsePhoneNumberFromString(candidate, country))
     .find((phone) => phone?.isValid());
 }
+
+/** "+1 617 555 2001", from a stored number. */
+export const displayPhone = (phone: string) => formatIncompletePhoneNumber(phone);

@@ -13,6 +13,7 @@ import { OptionCard, OptionGroup } from '@/components/ui/option-card';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import type { DetailsForm } from '@/hooks/use-details-form';
+import { formatMargin } from '@/lib/format';
 import { isAwayFrom } from '@/lib/requests/place';
 import { locateAfresh } from '@/services/whereabouts';
 
@@ -31,7 +32,7 @@ export function PlaceChooser({ details, onSubmit }: PlaceChooserProps) {
   const title = t(mustAsk ? 'place.which' : 'place.question');
   const hints = {
     home: home?.address,
-    here: t('place.here_hint', { metres: Math.ceil(located?.fix?.accuracyM ?? 0) }),
+    here: t('place.here_hint', { margin: formatMargin(located?.fix?.accuracyM ?? 0) }),
     typed: undefined,
   };
 

@@ -24,7 +24,7 @@ export function AccountSection({ user }: { user: User }) {
         <ListRow
           leading={<Avatar name={user.displayName} size={48} />}
           label={user.displayName}
-          hint={user.phone}
+          hint={user.displayPhone}
           accessibilityLabel={t('account.change_name', { name: user.displayName })}
           onPress={() => setEditing('displayName')}
         />

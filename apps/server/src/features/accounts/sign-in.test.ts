@@ -31,7 +31,7 @@ async function signIn(phone = PHONE) {
 
 test('a number is one account however it is typed', async () => {
   const { user } = await signIn();
-  expect(user.role).toBe('requester');
+  expect(user).toMatchObject({ role: 'requester', displayPhone: '+1 617 555 0142' });
   for (const typed of [
     '(617) 555-0142',
     '617.555.0142',

@@ -1,5 +1,7 @@
 import type { User } from '@repair/contract/accounts';
 
+import { displayPhone } from '#platform/phones';
+
 import type { UserRow } from './tables';
 
 /** For the account's owner only: it has their number. */
@@ -8,6 +10,7 @@ export const ownView = (row: UserRow): User => ({
   role: row.role,
   displayName: row.display_name,
   phone: row.phone ?? '',
+  displayPhone: displayPhone(row.phone ?? ''),
   smsOptIn: row.sms_opt_in,
   pushOptIn: row.push_opt_in,
   language: row.language,

@@ -124,7 +124,7 @@ test('a link ends after 7 days, or when its contact is removed', async () => {
   await world.advance(1);
   expect(await open(link)).toMatchObject({
     status: 404,
-    text: expect.stringContaining('has ended'),
+    text: expect.stringMatching(/has ended.*In an emergency, call 911/s),
   });
   expect((await ben.call(alertRoutes.listReceived)).items).toEqual([]);
 

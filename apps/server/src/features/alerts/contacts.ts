@@ -1,9 +1,9 @@
 import type { Language } from '@repair/contract/languages';
 import type { Contact, Reach } from '@repair/contract/network';
 import { type Expression, sql, type SqlBool } from 'kysely';
-import { parsePhoneNumberWithError } from 'libphonenumber-js/max';
 
 import type { Context } from '#platform/context';
+import { displayPhone } from '#platform/phones';
 import { keyedHash } from '#platform/signatures';
 
 /** A contact, with all that decides how they are reached. */
@@ -91,7 +91,6 @@ export const contactView = (contact: KnownContact): Contact => ({
   id: contact.id,
   label: contact.label,
   phone: contact.typed_phone,
-  displayPhone:
-    contact.typed_phone && parsePhoneNumberWithError(contact.typed_phone).formatInternational(),
+  displayPhone: contact.typed_phone && displayPhone(contact.typed_phone),
   reach: reachOf(contact),
 });

@@ -2,7 +2,7 @@ import type { Person } from '@repair/contract/household-facts';
 import { type Html, html } from '@repair/contract/html';
 import type { Language } from '@repair/contract/languages';
 
-import type { Page } from '#platform/http/page';
+import { dialButton, type Page } from '#platform/http/page';
 import type { Settings } from '#platform/settings';
 import { type Say, textsUnder } from '#platform/texts';
 
@@ -77,13 +77,10 @@ export function responderPage({ demo }: Settings, home: PublicView, language: La
 }
 
 /** The same for a revoked, a deleted and an unknown code. */
-export function deadCodePage(
-  { demo, emergencyNumber: number }: Settings,
-  language: Language,
-): Page {
+export function deadCodePage(settings: Settings, language: Language): Page {
   const say = textsUnder(language, 'household:');
   const title = say('dead_code.title');
   // prettier-ignore
-  const body = html`<h1>${title}</h1><p>${say('dead_code.message')}</p><a class="button danger" href="tel:${number}">${say('dead_code.call', { number })}</a>`;
-  return { language, title, demo, body };
+  const body = html`<h1>${title}</h1><p>${say('dead_code.message')}</p>${dialButton(settings, language)}`;
+  return { language, title, demo: settings.demo, body };
 }

@@ -4,6 +4,7 @@ import { Html, html } from '@repair/contract/html';
 import type { Language } from '@repair/contract/languages';
 import type { FastifyReply } from 'fastify';
 
+import type { Settings } from '../settings';
 import { translate } from '../texts';
 
 export interface Page {
@@ -45,6 +46,10 @@ export const renderPage = ({ language, title, body, styles = '', script, demo }:
   // prettier-ignore
   html`<!doctype html><html lang="${language}"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width,initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${new Html(BASE_STYLES + styles)}</style></head><body><main>${demo && html`<p class="demo">${translate(language, 'common:demo_notice')}</p>`}${body}</main>${script && new Html(`<script>${script}</script>`)}</body></html>`
     .markup;
+
+export const dialButton = ({ emergencyNumber: number }: Settings, language: Language) =>
+  // prettier-ignore
+  html`<a class="button danger" href="tel:${number}">${translate(language, 'common:call_emergency', { number })}</a>`;
 
 export const sendPage = (reply: FastifyReply, page: Page) =>
   reply.headers(headersFor(page)).type('text/html; charset=utf-8').send(renderPage(page));

@@ -4,8 +4,9 @@ import type { FastifyReply } from 'fastify';
 import type { Logger } from 'pino';
 
 import { Refusal } from '../errors';
+import type { Settings } from '../settings';
 import { languageOf } from './language';
-import { sendPage } from './page';
+import { dialButton, sendPage } from './page';
 
 const KIND_BY_STATUS: Record<number, ErrorKind> = {
   404: commonErrors.not_found,
@@ -44,8 +45,11 @@ export const sendRefusal = (reply: FastifyReply, refusal: Refusal) =>
     .type('application/json')
     .send(refusal.toBody(languageOf(reply.request)));
 
-export function sendRefusalPage(reply: FastifyReply, refusal: Refusal) {
+/** Whoever opened a link that fails may still be facing an emergency. */
+export function sendRefusalPage(reply: FastifyReply, refusal: Refusal, settings: Settings) {
   const language = languageOf(reply.request);
   const title = refusal.messageIn(language);
-  return sendPage(prepare(reply, refusal), { language, title, body: html`<h1>${title}</h1>` });
+  const body = html`<h1>${title}</h1>
+    ${dialButton(settings, language)}`;
+  return sendPage(prepare(reply, refusal), { language, title, body, demo: settings.demo });
 }

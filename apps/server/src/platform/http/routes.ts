@@ -47,7 +47,10 @@ export function createRouter(
 ): AddRoute {
   http.decorateRequest('caller', undefined);
   return (route, handle) => {
-    const refuse = route.output === 'html' ? sendRefusalPage : sendRefusal;
+    const refuse = (reply: FastifyReply, refusal: Refusal) =>
+      route.output === 'html'
+        ? sendRefusalPage(reply, refusal, context.settings)
+        : sendRefusal(reply, refusal);
     http.route({
       method: route.method,
       url: route.path,
