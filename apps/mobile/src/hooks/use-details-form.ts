@@ -1,5 +1,5 @@
 import { requestFields } from '@repair/contract/requests';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { ApiError } from '@/api/api-error';
@@ -49,7 +49,7 @@ export function useDetailsForm(draft: Draft) {
     [subscribe],
   );
 
-  const options = placeOptions(located, home);
+  const options = useMemo(() => placeOptions(located, home), [located, home]);
   const kind = pickPlace(options, draft.chosenPlace);
 
   async function findTyped(address: string) {

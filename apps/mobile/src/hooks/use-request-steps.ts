@@ -1,6 +1,10 @@
-import { router, useNavigation } from 'expo-router';
+import { router, useFocusEffect, useNavigation } from 'expo-router';
+import { useCallback } from 'react';
 
 import { type Step, STEPS } from '@/lib/requests/draft';
+
+/** Long enough for the screen in view to be painted first. */
+const SETTLE_MS = 150;
 
 const stepHref = (step: Step) =>
   step === 'category' ? '/requests/new' : `/requests/new?step=${step}`;
@@ -9,6 +13,17 @@ export const stepNamed = (name: unknown): Step => STEPS.find((step) => step === 
 
 /** Each step is a screen in the stack, so that every kind of Back goes one step back. */
 export const openStep = (step: Step) => router.push(stepHref(step));
+
+/** Draws `step` out of sight while this screen is being read, so that a tap only has to show it. */
+export function useStepAhead(step: Step | undefined) {
+  useFocusEffect(
+    useCallback(() => {
+      if (!step) return undefined;
+      const timer = setTimeout(() => router.prefetch(stepHref(step)), SETTLE_MS);
+      return () => clearTimeout(timer);
+    }, [step]),
+  );
+}
 
 /** Leaves the steps for Tracking, with Home behind it. */
 export function openTracking(requestId: string) {

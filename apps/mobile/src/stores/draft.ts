@@ -1,7 +1,7 @@
 import type { Category } from '@repair/contract/categories';
 
 import { newId } from '@/lib/ids';
-import type { Draft } from '@/lib/requests/draft';
+import { blankDraft, type Draft } from '@/lib/requests/draft';
 import { createAccountStore } from '@/stores/account-store';
 
 const useDraftStore = createAccountStore<{ draft: Draft | null }>('draft', { draft: null });
@@ -20,14 +20,7 @@ export const clearDraft = () => useDraftStore.setState({ draft: null });
 export const startDraft = (category: Category) =>
   useDraftStore.setState(({ draft }) => ({
     draft: {
-      id: newId(),
-      description: '',
-      accessDetails: '',
-      typedAddress: null,
-      shareAccessNote: false,
-      photos: [],
-      unconfirmed: false,
-      ...draft,
+      ...(draft ?? blankDraft(newId(), category)),
       category,
       chosenPlace: draft?.chosenPlace === 'typed' ? 'typed' : null,
       place: null,

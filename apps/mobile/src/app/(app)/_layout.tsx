@@ -11,13 +11,27 @@ import { useNoticeLinks } from '@/hooks/use-notice-links';
 import { useSession, useUser } from '@/stores/session';
 
 export default function SignedInLayout() {
+  useScreensAhead();
+  return (
+    <>
+      <SignedInScreens />
+      <Arrivals />
+    </>
+  );
+}
+
+/** Apart from the screens, which would otherwise be drawn again at each change of path. */
+function Arrivals() {
+  useLandingTab();
+  useNoticeLinks();
+  return null;
+}
+
+function SignedInScreens() {
   const user = useUser();
   const expired = useSession((session) => session.expired);
   const [arrivedSignedOut] = useState(!user);
   const hasSidebar = useHasSidebar();
-  useLandingTab();
-  useScreensAhead();
-  useNoticeLinks();
 
   // After a deliberate sign-out, the next person does not start where the last one left.
   if (!user) return <Detour to="/sign-in" comeBack={arrivedSignedOut || expired} />;

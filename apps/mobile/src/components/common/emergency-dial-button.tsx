@@ -1,6 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import Phone from 'lucide-react-native/icons/phone';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -17,7 +17,11 @@ interface EmergencyDialButtonProps extends Pick<ButtonProps, 'variant' | 'classN
   compact?: boolean;
 }
 
-export function EmergencyDialButton({ compact, variant, className }: EmergencyDialButtonProps) {
+export const EmergencyDialButton = memo(function EmergencyDialButton({
+  compact,
+  variant,
+  className,
+}: EmergencyDialButtonProps) {
   const { t } = useTranslation();
   const number = useService().emergencyNumber;
   const [numberShown, setNumberShown] = useState(false);
@@ -62,7 +66,7 @@ export function EmergencyDialButton({ compact, variant, className }: EmergencyDi
       </Sheet>
     </>
   );
-}
+});
 
 export function EmergencyDisclaimer() {
   const { t } = useTranslation();

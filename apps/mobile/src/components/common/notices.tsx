@@ -1,4 +1,5 @@
 import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -9,7 +10,7 @@ import { useIsOnline } from '@/stores/connection';
 
 import { EmergencyDialButton } from './emergency-dial-button';
 
-export function OfflineBanner() {
+export const OfflineBanner = memo(function OfflineBanner() {
   const { t } = useTranslation();
   if (useIsOnline()) return null;
   return (
@@ -29,9 +30,9 @@ export function OfflineBanner() {
       <EmergencyDialButton compact variant="solid" />
     </View>
   );
-}
+});
 
-export function DemoNotice() {
+export const DemoNotice = memo(function DemoNotice() {
   const { t } = useTranslation();
   if (!useService().demo) return null;
   return (
@@ -41,4 +42,4 @@ export function DemoNotice() {
       </Text>
     </View>
   );
-}
+});

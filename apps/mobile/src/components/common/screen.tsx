@@ -55,12 +55,12 @@ export function Screen({
   const bottomInset = overTabBar ? 0 : insets.bottom;
   const column = cn('w-full self-center', widths[width]);
   const refreshControl = usePullToRefresh(onRefresh);
-  usePageTitle(header.title);
 
   return (
     <AboveKeyboard closedInset={bottomInset}>
       <View testID={testID} className="flex-1 bg-page">
         <View className={headerHidden ? 'bg-page' : 'bg-card'} style={{ height: insets.top }} />
+        <PageTitle title={header.title} />
         <DemoNotice />
         {headerHidden ? null : <ScreenHeader {...header} />}
         <OfflineBanner />
@@ -94,9 +94,11 @@ export function Screen({
   );
 }
 
-function usePageTitle(title: string) {
+/** A part of its own, since whatever follows the focus is drawn again as the stack changes. */
+function PageTitle({ title }: { title: string }) {
   const pageTitle = useTranslation().t('page_title', { title });
   useFocusEffect(useCallback(() => setPageTitle(pageTitle), [pageTitle]));
+  return null;
 }
 
 function usePullToRefresh(onRefresh: ScreenProps['onRefresh']) {

@@ -6,10 +6,11 @@ import { View } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { spokenLines, Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
-import { openStep } from '@/hooks/use-request-steps';
+import { openStep, useStepAhead } from '@/hooks/use-request-steps';
 
 export function NeedHelpButton() {
   const { t } = useTranslation('home');
+  useStepAhead('category');
   return (
     <Tappable
       label={spokenLines(t('need_help.title'), t('need_help.hint'))}

@@ -1,6 +1,7 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
 import { CATEGORIES, type Category } from '@repair/contract/categories';
-import { memo, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { memo, useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 
@@ -24,7 +25,7 @@ export const CategoryStep = memo(function CategoryStep({
 }) {
   const { t } = useTranslation('requests');
   // Begun now, the position is usually known by the time the next step needs it.
-  useEffect(() => void locateAfresh(), []);
+  useFocusEffect(useCallback(() => void locateAfresh(), []));
 
   return (
     <StepScreen step="category" title={t('category.question')}>

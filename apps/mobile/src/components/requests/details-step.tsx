@@ -1,23 +1,20 @@
-import { MAX_DESCRIPTION_LENGTH } from '@repair/contract/requests';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type ScrollView, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Card, Section } from '@/components/ui/card';
 import { FieldError } from '@/components/ui/field-error';
-import { FormTextField } from '@/components/ui/form-fields';
-import { CheckboxRow } from '@/components/ui/toggle-rows';
 import { useDetailsForm } from '@/hooks/use-details-form';
 import { openStep } from '@/hooks/use-request-steps';
 import type { Draft } from '@/lib/requests/draft';
 import { editDraft } from '@/stores/draft';
 
+import { DetailFields } from './detail-fields';
 import { FirstMinutes } from './first-minutes';
 import { PlaceChooser } from './place-chooser';
 import { StepScreen } from './step-screen';
 
-export function DetailsStep({ draft }: { draft: Draft }) {
+export const DetailsStep = memo(function DetailsStep({ draft }: { draft: Draft }) {
   const { t } = useTranslation(['requests', 'categories', 'common']);
   const details = useDetailsForm(draft);
   const { form, home, kind, options } = details;
@@ -56,34 +53,10 @@ export function DetailsStep({ draft }: { draft: Draft }) {
       <View onLayout={({ nativeEvent }) => setPlaceTop(nativeEvent.layout.y)}>
         <PlaceChooser details={details} onSubmit={proceed} />
       </View>
-      <Section title={t('details.title')} hint={t('details.hint')}>
-        <Card className="gap-4">
-          <FormTextField
-            control={form.control}
-            name="accessDetails"
-            label={t('details.access')}
-            placeholder={t('details.access_example')}
-            optional
-          />
-          {kind === 'home' && home?.hasAccessNote ? (
-            <CheckboxRow
-              label={t('place.share_note')}
-              hint={t('place.share_note_hint')}
-              value={draft.shareAccessNote}
-              onChange={(shareAccessNote) => editDraft({ shareAccessNote })}
-              className="py-0"
-            />
-          ) : null}
-          <FormTextField
-            control={form.control}
-            name="description"
-            label={t('details.description')}
-            limit={MAX_DESCRIPTION_LENGTH}
-            multiline
-            optional
-          />
-        </Card>
-      </Section>
+      <DetailFields
+        control={form.control}
+        sharesNote={kind === 'home' && home?.hasAccessNote ? draft.shareAccessNote : null}
+      />
     </StepScreen>
   );
-}
+});

@@ -5,6 +5,7 @@ import House from 'lucide-react-native/icons/house';
 import LogOut from 'lucide-react-native/icons/log-out';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import ZapOff from 'lucide-react-native/icons/zap-off';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -26,7 +27,7 @@ interface FirstMinutesProps {
 }
 
 /** What to do before anyone arrives. It needs no signal. */
-export function FirstMinutes({ category, at }: FirstMinutesProps) {
+export const FirstMinutes = memo(function FirstMinutes({ category, at }: FirstMinutesProps) {
   const { t } = useTranslation('first_minutes');
   const number = useService().emergencyNumber;
   const home = useSavedHome();
@@ -81,4 +82,4 @@ export function FirstMinutes({ category, at }: FirstMinutesProps) {
       </Text>
     </Card>
   );
-}
+});

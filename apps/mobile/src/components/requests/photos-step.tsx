@@ -1,5 +1,5 @@
 import Camera from 'lucide-react-native/icons/camera';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -14,10 +14,10 @@ import { editDraft } from '@/stores/draft';
 
 import { StepScreen } from './step-screen';
 
-export function PhotosStep({ draft }: { draft: Draft }) {
+export const PhotosStep = memo(function PhotosStep({ photos }: Pick<Draft, 'photos'>) {
   const { t } = useTranslation(['requests', 'common']);
   const [isPreparing, setPreparing] = useState(false);
-  const hasPhotos = draft.photos.length > 0;
+  const hasPhotos = photos.length > 0;
 
   return (
     <StepScreen
@@ -38,11 +38,11 @@ export function PhotosStep({ draft }: { draft: Draft }) {
       </View>
       <Card>
         <PhotoPicker
-          value={draft.photos}
-          onChange={(photos) => editDraft({ photos })}
+          value={photos}
+          onChange={(picked) => editDraft({ photos: picked })}
           onBusyChange={setPreparing}
         />
       </Card>
     </StepScreen>
   );
-}
+});

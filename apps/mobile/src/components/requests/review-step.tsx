@@ -6,7 +6,7 @@ import CreditCard from 'lucide-react-native/icons/credit-card';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import Radar from 'lucide-react-native/icons/radar';
 import Send from 'lucide-react-native/icons/send';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -41,7 +41,13 @@ function finish(request: RepairRequest) {
   if (settleDraft(request)) openTracking(request.id);
 }
 
-export function ReviewStep({ draft, place }: { draft: Draft; place: DraftPlace }) {
+export const ReviewStep = memo(function ReviewStep({
+  draft,
+  place,
+}: {
+  draft: Draft;
+  place: DraftPlace;
+}) {
   const { t } = useTranslation('requests');
   const isOnline = useIsOnline();
   const returnToStep = useReturnToStep();
@@ -141,4 +147,4 @@ export function ReviewStep({ draft, place }: { draft: Draft; place: DraftPlace }
       ) : null}
     </StepScreen>
   );
-}
+});

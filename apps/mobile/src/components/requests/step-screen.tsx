@@ -5,7 +5,7 @@ import type { ScrollView } from 'react-native';
 import { EmergencyDialButton } from '@/components/common/emergency-dial-button';
 import { Screen } from '@/components/common/screen';
 import { Segments } from '@/components/ui/segments';
-import { useReturnToStep } from '@/hooks/use-request-steps';
+import { useReturnToStep, useStepAhead } from '@/hooks/use-request-steps';
 import { type Step, STEPS } from '@/lib/requests/draft';
 
 interface StepScreenProps {
@@ -21,6 +21,7 @@ export function StepScreen({ step, ...screen }: StepScreenProps) {
   const returnToStep = useReturnToStep();
   const index = STEPS.indexOf(step);
   const previous = STEPS[index - 1];
+  useStepAhead(STEPS[index + 1]);
 
   return (
     <Screen

@@ -1,4 +1,6 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { router } from 'expo-router';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,7 +10,7 @@ import { Icon } from '@/components/ui/icon';
 import { Tappable } from '@/components/ui/tappable';
 import { Text } from '@/components/ui/text';
 
-import { TAB_BAR_SIZE } from './destinations';
+import { pathOf, TAB_BAR_SIZE } from './destinations';
 import { type DestinationLink, useDestinations } from './use-destinations';
 
 export function TabBar() {
@@ -21,21 +23,21 @@ export function TabBar() {
       className="flex-row border-t border-line bg-card"
       style={{ paddingBottom: useSafeAreaInsets().bottom }}
     >
-      {links.map((link) => (
-        <TabBarItem key={link.name} link={link} />
+      {links.map(({ open, ...link }) => (
+        <TabBarItem key={link.name} {...link} />
       ))}
     </View>
   );
 }
 
-function TabBarItem({ link }: { link: DestinationLink }) {
+const TabBarItem = memo(function TabBarItem(link: Omit<DestinationLink, 'open'>) {
   const ink = link.current ? 'info' : 'muted';
   return (
     <Tappable
       role="tab"
       label={link.spokenLabel}
       aria-selected={link.current}
-      onPress={link.open}
+      onPress={() => router.navigate(pathOf(link.name))}
       className="min-h-15 shrink grow basis-12 items-center justify-center gap-0.5 py-1"
     >
       <View
@@ -58,4 +60,4 @@ function TabBarItem({ link }: { link: DestinationLink }) {
       </Text>
     </Tappable>
   );
-}
+});

@@ -1,4 +1,5 @@
 import { cn } from '@gluestack-ui/utils/nativewind-utils';
+import { memo } from 'react';
 import { View } from 'react-native';
 
 import { type Tone, toneClasses } from './tones';
@@ -11,7 +12,12 @@ interface SegmentsProps {
 }
 
 /** Progress through stages. Decoration only: words beside it say the same. */
-export function Segments({ total, filled, tone = 'info', className }: SegmentsProps) {
+export const Segments = memo(function Segments({
+  total,
+  filled,
+  tone = 'info',
+  className,
+}: SegmentsProps) {
   return (
     <View aria-hidden className={cn('flex-row gap-1.5', className)}>
       {Array.from({ length: total }, (_, index) => (
@@ -25,4 +31,4 @@ export function Segments({ total, filled, tone = 'info', className }: SegmentsPr
       ))}
     </View>
   );
-}
+});

@@ -38,6 +38,19 @@ export interface Draft {
   unconfirmed: boolean;
 }
 
+export const blankDraft = (id: string, category: Category): Draft => ({
+  id,
+  category,
+  description: '',
+  accessDetails: '',
+  typedAddress: null,
+  chosenPlace: null,
+  place: null,
+  shareAccessNote: false,
+  photos: [],
+  unconfirmed: false,
+});
+
 export const toNewRequest = (draft: Draft, place: DraftPlace): NewRequest => ({
   id: draft.id,
   category: draft.category,
