@@ -191,7 +191,9 @@ test('offline, an alert is "Not sent" and goes to the SMS composer', async ({ wo
 test('a text still queued after 30 s is offered to the SMS composer', async ({ world, open }) => {
   const { ada } = await family(world);
   const { id } = await sendAlert(ada, 'safe');
-  const page = await open(ada);
+  const page = await open(ada, 'about:blank');
+  // The warning must not wait for the list of contacts, which a weak signal may lose.
+  await page.route(`${world.url}/network`, (route) => route.abort());
   // The demo's Notifier never leaves a text queued.
   await page.route(`${world.url}/alerts/${id}`, async (route) => {
     const json = await (await route.fetch()).json();

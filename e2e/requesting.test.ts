@@ -174,6 +174,7 @@ test('a draft survives Back, a reload, no signal and a 401, and is sent only whe
 
   await setReachable(page, false);
   await page.reload();
+  await page.getByText('Ready to send?').waitFor({ state: 'attached' });
   await button(page, 'Back').click();
   await expect(field(page, 'What do you see?')).toHaveValue('Water through the ceiling');
   await expect(visibleText(page, 'blue lever under the sink')).toBeVisible();

@@ -41,6 +41,7 @@ export function useReturnToStep() {
         name === top?.name && stepNamed('step' in params && params.step) === step,
     );
     if (depth >= 0) router.dismiss(depth + 1);
-    else router.replace(stepHref(step));
+    // Not `replace`, which would show the step that was drawn ahead.
+    else router.setParams({ step });
   };
 }

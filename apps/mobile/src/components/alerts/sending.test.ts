@@ -37,7 +37,7 @@ test('after a cold start with no signal, the composer is filled and nothing is s
   closeApp();
   network.cut();
   await openHelpSheet();
-  await screen.findByText('You are offline', { includeHiddenElements: true });
+  await screen.findAllByText('You are offline', { includeHiddenElements: true });
   fireEvent.changeText(screen.getByLabelText('Note'), 'We are upstairs');
   await press('Send Help Needed');
   await screen.findByText('Not sent');

@@ -36,9 +36,11 @@ function NotReached({ alert, ageSeconds }: { alert: SentAlert; ageSeconds: numbe
       !answer && (state === 'failed' || (state === 'queued' && ageSeconds >= PATIENCE_SECONDS)),
   );
   const composer = useOwnText(missed.map(({ contactId }) => contactId));
-  if (composer.contacts.length === 0) return null;
+  // Someone who has left the network since is not chased.
+  const unreached = composer.isUnknown ? missed : composer.contacts;
+  if (unreached.length === 0) return null;
 
-  const names = composer.contacts.map(({ label }) => label).join(', ');
+  const names = unreached.map(({ label }) => label).join(', ');
   return (
     <View className="gap-2">
       <Banner urgent tone="warning" title={t('sent.not_reached', { names })} />
