@@ -1,11 +1,17 @@
+import { createRequire } from 'node:module';
+
 import { defineConfig } from '@playwright/test';
 
 import { findBrowser } from './scripts/find-browser.js';
 
 export default defineConfig({
   testDir: 'e2e',
+  globalSetup: createRequire(import.meta.url).resolve(
+    '@repair/server/testing/lending/start-lender',
+  ),
   fullyParallel: true,
-  workers: 2,
+  // One more than a small machine has cores, since a test often waits.
+  workers: 3,
   forbidOnly: Boolean(process.env.CI),
   timeout: 240_000,
   expect: { timeout: 30_000 },

@@ -5,7 +5,6 @@ export default defineConfig({
     include: ['{apps/server,packages}/**/*.test.ts'],
     // Tests on real data run only where REAL_DATA_DIR names it.
     exclude: ['**/node_modules/**', ...(process.env.REAL_DATA_DIR ? [] : ['**/*.real.test.ts'])],
-    globalSetup: 'apps/server/testing/global-setup.ts',
     // Each worker loads the server and compiles the embedded database once, for all its files.
     isolate: false,
     maxWorkers: 2,

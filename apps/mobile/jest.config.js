@@ -45,4 +45,9 @@ const project = (platform) => ({
   },
 });
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(project),
+  globalSetup: require.resolve('@repair/server/testing/lending/start-lender'),
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -46,7 +46,11 @@ export async function expectAccessible(page, name?) {
   await Promise.allSettled(page.frames().map(loadAxe));
   await inBothThemes(page, async (theme) => {
     const found = await page.evaluate(async (runOnly) => {
-      const { violations } = await window.axe.run({ runOnly, resultTypes: ['violations'] });
+      const { violations } = await window.axe.run({
+        runOnly,
+        resultTypes: ['violations'],
+        selectors: false,
+      });
       return violations.flatMap(({ id, nodes }) =>
         nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`),
       );

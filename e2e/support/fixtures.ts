@@ -1,6 +1,7 @@
 import { expect, test as base } from '@playwright/test';
 import { accountRoutes } from '@repair/contract/accounts';
 import { startDemoServer } from '@repair/server/testing/demo-process';
+import { borrowServer } from '@repair/server/testing/lending/borrow-server';
 import { HOME } from '@repair/server/testing/world';
 
 import { watchContext } from './network';
@@ -13,12 +14,12 @@ export function plantSession(session) {
 }
 
 export const test = base.extend({
-  /** For `startDemoServer`: `test.use({ serverOptions: { empty: false } })`. */
-  serverOptions: [{}, { option: true }],
+  /** Runs the built command with these: `test.use({ serverOptions: { empty: false } })`. */
+  serverOptions: [null, { option: true }],
 
   /** This test's own server, with its factories: `person`, `technician`, `job` and so on. */
   world: async ({ serverOptions }, use) => {
-    const world = await startDemoServer(serverOptions);
+    const world = await (serverOptions ? startDemoServer(serverOptions) : borrowServer());
     await use(world);
     await world.stop();
   },

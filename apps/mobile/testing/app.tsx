@@ -2,7 +2,7 @@ import '@/services/background';
 
 import path from 'node:path';
 
-import { startDemoServer } from '@repair/server/testing/demo-process';
+import { borrowServer } from '@repair/server/testing/lending/borrow-server';
 import { act, render, screen } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { store } from 'expo-router/build/global-state/router-store';
@@ -22,11 +22,11 @@ export { network } from './network';
  * Runs the real server for this file's tests, and gives its world: `person`, `technician`, `job`,
  * `advance`, `sent` and so on. The tests share its data.
  */
-export function setUpServer(options?) {
+export function setUpServer() {
   const world = {};
   let relay;
   beforeAll(async () => {
-    Object.assign(world, await startDemoServer(options));
+    Object.assign(world, await borrowServer());
     relay = await relayTo(world.url);
     serverAddress.url = relay.url;
   });

@@ -15,6 +15,8 @@ function findCli(directory = process.cwd()) {
   return findCli(path.dirname(directory));
 }
 
+export const builtFile = (name) => path.join(path.dirname(findCli()), name);
+
 const environment = (env) => ({
   PATH: process.env.PATH,
   PORT: '0',

@@ -1,21 +1,22 @@
-import { readFileSync, rmSync } from 'node:fs';
+import { rmSync } from 'node:fs';
 
-import { PGlite } from '@electric-sql/pglite';
-import { sql } from 'kysely';
 import { pino } from 'pino';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, inject } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, expect } from 'vitest';
 
 import { startDemo } from '#demo/start-demo';
-import { embeddedEngine } from '#platform/database/embedded/engine';
 import { connect, postgresEngine } from '#platform/database/open';
 import { readSettings } from '#platform/settings';
 
 import { scratchDir } from './demo-process';
+import { emptyTables } from './empty-tables';
+import { openMemoryStorage } from './memory-storage';
 import { createScratchDatabase, POSTGRES_URL } from './postgres';
 import { createWorld, SUPPORT_PHONE } from './world';
 
 export const START_TIME = new Date('2027-01-06T02:00:00Z');
-const ALWAYS_KEPT = ['kysely_migration', 'kysely_migration_lock', 'categories'];
+
+/** One for all the files of a worker, since it takes seconds to open. */
+let embedded;
 
 /**
  * Gives each test in a file an empty demo server whose clock stands still until `world.advance`.
@@ -52,14 +53,7 @@ export function useTestServer({ keepTables = [], shared = false, ...defaults } =
   /** Empties the database and starts afresh, as happens before each test. */
   async function restart(options?) {
     await server?.close();
-    const kept = [...ALWAYS_KEPT, ...keepTables];
-    const tables = (await storage.db.introspection.getTables()).filter(
-      ({ name }) => !kept.includes(name),
-    );
-    const deletions = tables.map(({ name }) => `delete from ${name};`).join('');
-    await sql
-      .raw(`begin; set local session_replication_role = replica; ${deletions} commit`)
-      .execute(storage.db);
+    await emptyTables(storage.db, keepTables);
     server = await start(options);
     Object.assign(world, createWorld(server.url), {
       server,
@@ -69,19 +63,17 @@ export function useTestServer({ keepTables = [], shared = false, ...defaults } =
   }
 
   beforeAll(async () => {
-    if (POSTGRES_URL) database = await createScratchDatabase();
-    const engine = database
-      ? postgresEngine(database.url)
-      : embeddedEngine(
-          await PGlite.create({ loadDataDir: new Blob([readFileSync(inject('emptyDatabase'))]) }),
-        );
-    storage = await connect(engine, log);
+    database = POSTGRES_URL ? await createScratchDatabase() : undefined;
+    storage = database
+      ? await connect(postgresEngine(database.url), log)
+      : await (embedded ??= openMemoryStorage());
+    await emptyTables(storage.db);
   });
   (shared ? beforeAll : beforeEach)(() => restart());
   afterEach(() => expect(world.errors.splice(0)).toEqual([]));
   afterAll(async () => {
     await server?.close();
-    await storage?.close();
+    if (database) await storage?.close();
     await database?.drop();
     rmSync(dataDir, { recursive: true, force: true });
   });

@@ -108,6 +108,6 @@ test('an open chat empties once the other person is erased', async () => {
   await world.advance(600);
   network.restore();
 
-  await waitFor(() => expect(screen.queryByText('Tom here')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Tom here')).not.toBeOnTheScreen());
   expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
 });

@@ -43,7 +43,7 @@ test('shows, prints and shares from a cold start with no signal, until sign-out'
   await screen.findByText('Printing did not start. Try again.');
   fakePrinter.failure = undefined;
   await press('Print');
-  await waitFor(() => expect(screen.queryByText('Print your code')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Print your code')).not.toBeOnTheScreen());
   expect(fakePrinter.documents).toEqual([expect.stringMatching(/<svg.*Edition 1/s)]);
 
   await press('Share');

@@ -114,7 +114,7 @@ describe('a send whose answer is lost', () => {
 
     network.restore();
     await screen.findByText('Support is finding a technician');
-    await waitFor(() => expect(screen.queryByTestId('draft-card')).toBeNull());
+    await waitFor(() => expect(screen.queryByTestId('draft-card')).not.toBeOnTheScreen());
     expect(network.calls('POST /requests')).toHaveLength(1);
   });
 
