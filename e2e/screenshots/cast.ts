@@ -6,7 +6,7 @@ import { manager } from '@repair/server/testing/community';
 import { billedJob, paidJob } from '@repair/server/testing/payments';
 import { HOME } from '@repair/server/testing/world';
 
-export const LONG = {
+const LONG = {
   person: 'Maximiliana Featherstonehaugh-Villalobos',
   business: 'Wolfeschlegelsteinhausen Emergency Plumbing and Heating',
   address: '12480 North Massachusetts Commonwealth Boulevard, Cambridge, MA 02139',

@@ -29,7 +29,7 @@ function DeliveryLine({ delivery: { channel, state, reason } }: { delivery: Deli
   return (
     <View className="flex-row gap-1.5">
       <Icon as={icon} size={16} tone={tone} className="pt-0.5" />
-      <Text variant="small" tone={state === 'sent' ? 'muted' : tone} className="flex-1">
+      <Text variant="small" tone={state === 'sent' ? 'muted' : tone} className="min-w-0 flex-1">
         {t(`delivery.${channel}.${state}`, {
           reason: t(`delivery.reasons.${reason ?? 'refused'}`),
         })}

@@ -42,8 +42,8 @@ export function ThreadRow({ thread }: { thread: Thread }) {
         <Avatar name={thread.name ?? ''} size={48} />
       )}
       <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-2">
-          <Text variant="strong" numberOfLines={1} className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Text variant="strong" numberOfLines={1} className="shrink grow basis-[6rem]">
             {title}
           </Text>
           {when ? <Text variant="caption">{when}</Text> : null}
