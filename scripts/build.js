@@ -29,6 +29,7 @@ async function buildServer() {
     platform: 'node',
     format: 'esm',
     target: 'node20',
+    // Kysely and date-fns are bundled instead: as hundreds of files, they would slow each start.
     external: Object.keys({ ...manifest.dependencies, ...manifest.peerDependencies }),
   });
 }

@@ -5,14 +5,14 @@ import type { Feature } from '#platform/registry';
 
 import { estimateEta } from './eta';
 import { geocode } from './geocode';
-import { loadZipCodes } from './zip-codes';
+import { loadZipDirectory } from './zip-codes';
 
 const GEOCODES: Budget = { name: 'geocode', limit: 10_000, windowSeconds: 600 };
 const ETAS: Budget = { name: 'eta', limit: 10_000, windowSeconds: 600 };
 
 export const places: Feature = ({ context, route }) => {
   // Read in the background, so that neither start-up nor the first offer waits for them.
-  loadZipCodes(context.settings.country).catch((err: unknown) =>
+  loadZipDirectory(context.settings.country).catch((err: unknown) =>
     context.log.error({ err }, 'ZIP codes could not be read'),
   );
 

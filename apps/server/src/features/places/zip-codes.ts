@@ -13,7 +13,8 @@ export interface ZipCode extends Point {
   state: string;
 }
 
-export type ZipCodes = ReturnType<typeof createDirectory>;
+type Directory = ReturnType<typeof createDirectory>;
+export type ZipCodes = Directory & { byTownKey: Map<string, ZipCode[]> };
 
 const METRES_PER_DEGREE = 111_000;
 const CELLS_PER_DEGREE = 4;
@@ -32,16 +33,13 @@ function addTo<Key>(groups: Map<Key, ZipCode[]>, key: Key, zip: ZipCode) {
 function createDirectory() {
   const byCode = new Map<string, ZipCode>();
   const byCell = new Map<number, ZipCode[]>();
-  const byTownKey = new Map<string, ZipCode[]>();
   const stateNames = new Map<string, string>();
   return {
     byCode,
-    byTownKey,
     stateNames,
     add(zip: ZipCode, stateName: string) {
       byCode.set(zip.code, zip);
       addTo(byCell, cellOf(zip), zip);
-      addTo(byTownKey, textKey(zip.city), zip);
       stateNames.set(zip.state, stateName);
     },
     nearest(point: Point): ZipCode | undefined {
@@ -77,8 +75,24 @@ async function readZipCodes() {
   return directory;
 }
 
-let loading: Promise<ZipCodes> | undefined;
+async function addTowns(directory: Directory): Promise<ZipCodes> {
+  const byTownKey = new Map<string, ZipCode[]>();
+  for (const [index, zip] of [...directory.byCode.values()].entries()) {
+    if (index % LINES_PER_TURN === 0) await nextTurn();
+    addTo(byTownKey, textKey(zip.city), zip);
+  }
+  return { ...directory, byTownKey };
+}
+
+let loading: Promise<Directory> | undefined;
+let withTowns: Promise<ZipCodes> | undefined;
 
 /** Empty outside the United States, where five digits mean another place. */
-export const loadZipCodes = async (country: string): Promise<ZipCodes> =>
+export const loadZipDirectory = async (country: string) =>
   country === 'US' ? (loading ??= readZipCodes()) : createDirectory();
+
+/** With the towns, which take longer to index and which only a typed address needs. */
+export const loadZipCodes = async (country: string) =>
+  country === 'US'
+    ? (withTowns ??= loadZipDirectory(country).then(addTowns))
+    : addTowns(createDirectory());

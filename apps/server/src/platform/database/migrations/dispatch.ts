@@ -80,6 +80,7 @@ export const dispatch = /* sql */ `
     stall text check (stall in ('nudged', 'stalled'))
   ) with (fillfactor = 85);
   create index requests_requester on requests (requester_id, created_at, id);
+  create index requests_current on requests (requester_id, created_at, id) where status not in ('paid', 'cancelled');
   create index requests_technician on requests (technician_id, created_at, id) where technician_id is not null;
   create unique index requests_one_job on requests (technician_id)
     where status in ('accepted', 'en_route', 'on_site');
