@@ -25,14 +25,16 @@ export async function takeSnapshot({ db, server }) {
       ...come.map(
         ({ name, row }) => `delete from ${name} stored where stored::text = $row$${row}$row$`,
       ),
+      // A call that was cut off may change a row after the read. The next undo finds that one.
       ...gone.map(
         ({ name, row }) =>
-          `insert into ${name} overriding system value select ($row$${row}$row$::${name}).*`,
+          `insert into ${name} overriding system value select ($row$${row}$row$::${name}).*
+           on conflict do nothing`,
       ),
     ];
     if (steps.length > 0) {
       const withoutForeignKeys = 'set local session_replication_role = replica';
-      await sql.raw(['begin', withoutForeignKeys, ...steps, 'commit'].join(';')).execute(db);
+      await sql.raw([withoutForeignKeys, ...steps].join(';')).execute(db);
     }
     return { gone, come };
   };
