@@ -12,6 +12,16 @@ import type { FullRequest } from './request-query';
 
 const NOT_SHARED = { position: null, positionAgeSeconds: null, etaSeconds: null, etaSource: null };
 
+/** Someone may cancel because they no longer want this technician to know where they live. */
+const withoutTheHome = (row: FullRequest): FullRequest => ({
+  ...row,
+  address: '',
+  lat: 0,
+  lng: 0,
+  description: '',
+  photos: [],
+});
+
 async function approachOf(context: Context, row: FullRequest) {
   const { lat = null, lng = null, location_at: fixedAt } = row.technician ?? {};
   if (!isTravelling(row.status) || lat === null || lng === null || !fixedAt) return NOT_SHARED;
@@ -57,11 +67,13 @@ const homeNotesOf = (context: Context, row: FullRequest) =>
 /** A request as its requester, its technician or (for anyone else) a support agent sees it. */
 export async function requestView(
   context: Context,
-  row: FullRequest,
+  stored: FullRequest,
   readerId: string,
 ): Promise<RepairRequest> {
+  const isTechnician = readerId === stored.technician_id;
+  const row = isTechnician && stored.status === 'cancelled' ? withoutTheHome(stored) : stored;
   const isRequester = readerId === row.requester_id;
-  const isWorkingOnIt = readerId === row.technician_id && isJob(row.status);
+  const isWorkingOnIt = isTechnician && isJob(row.status);
   const isMember = isRequester || isWorkingOnIt;
   const shown = (text: string) => (isRequester ? text : maskContacts(text));
   return {

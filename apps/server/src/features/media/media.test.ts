@@ -5,6 +5,7 @@ import path from 'node:path';
 import { chatRoutes } from '@repair/contract/chat';
 import { MAX_UPLOAD_BYTES } from '@repair/contract/fields';
 import { mediaRoutes } from '@repair/contract/media';
+import { paymentRoutes } from '@repair/contract/payments';
 import { requestRoutes } from '@repair/contract/requests';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
@@ -104,6 +105,24 @@ test('only members see a photo, and a link ends with its hour or its reader’s 
 
   await world.advance(2 * 60 * 60);
   expect(await statusOf(world.stranger, damage.url)).toBe(404);
+});
+
+test('a cancellation takes the photos, the place and the description from the technician', async () => {
+  const typed = { address: '12 Elm St', description: 'Back door is open' };
+  const { id, requester, technician } = await world.job(typed);
+  const damage = await upload(requester, { requestId: id });
+  const read = (reader) => reader.call(requestRoutes.get, { params: { id } });
+  const [{ url }] = (await read(technician)).photos;
+  await requester.call(requestRoutes.cancel, { params: { id } });
+
+  const blank = { status: 'cancelled', address: '', description: '', lat: 0, lng: 0, photos: [] };
+  expect(await read(technician)).toMatchObject(blank);
+  expect((await technician.call(requestRoutes.list)).items).toMatchObject([blank]);
+  expect((await technician.call(paymentRoutes.history)).items).toMatchObject([{ address: '' }]);
+  expect(await statusOf(world.stranger, url)).toBe(404);
+
+  expect(await read(requester)).toMatchObject(typed);
+  expect(await statusOf(world.stranger, damage.url)).toBe(200);
 });
 
 test('support sees a request’s photos only while it has an open item', async () => {

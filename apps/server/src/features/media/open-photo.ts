@@ -36,7 +36,7 @@ async function isWithSupport({ db }: Context, requestId: string) {
 async function maySee(context: Context, reader: Reader, photo: PhotoRow) {
   const member = await findMembership(context, reader, found(photo.request_id ?? photo.thread_id));
   if (photo.request_id) {
-    if (member) return true;
+    if (member) return member.side === 'owner' || !member.closed;
     return reader.role === 'support' && isWithSupport(context, photo.request_id);
   }
   if (!member) return false;

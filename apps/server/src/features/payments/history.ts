@@ -9,6 +9,11 @@ import { olderThan, PAGE_PROBE, readCursor, toPage } from '#platform/paging';
 type Row = Pick<HistoryEntry, 'id' | 'status' | 'category' | 'address' | 'side' | 'amount'> &
   Pick<RequestRow, 'created_at'> & { refunded: boolean };
 
+function addressFor({ side, status, address }: Omit<Row, 'created_at'>) {
+  if (side === 'requester') return address;
+  return status === 'cancelled' ? '' : maskContacts(address);
+}
+
 /** One statement, which reads no more than a page from each of the two indexes. */
 export async function readHistory({ db }: Context, readerId: string, cursorText?: string) {
   const cursor = readCursor(cursorText);
@@ -30,9 +35,9 @@ export async function readHistory({ db }: Context, readerId: string, cursorText?
     order by created_at desc, id desc limit ${sql.lit(PAGE_PROBE)}`.execute(db);
 
   const { rows, nextCursor } = toPage(latest.rows, (row) => row.created_at);
-  const items = rows.map(({ created_at, address, ...row }): HistoryEntry => ({
+  const items = rows.map(({ created_at, ...row }): HistoryEntry => ({
     ...row,
-    address: row.side === 'requester' ? address : maskContacts(address),
+    address: addressFor(row),
     createdAt: created_at.toISOString(),
   }));
   return { items, nextCursor };
