@@ -17,6 +17,8 @@ const details = requestFields
   .pick({ address: true, accessDetails: true, description: true })
   .required();
 
+const choose = (chosenPlace: PlaceKind) => editDraft({ chosenPlace, place: null });
+
 /** The second step: keeps the draft current as it is typed, and settles where to go. */
 export function useDetailsForm(draft: Draft) {
   const { t } = useTranslation('requests');
@@ -88,7 +90,7 @@ export function useDetailsForm(draft: Draft) {
     settlePlace,
     isUnanswered: isUnanswered && !kind,
     suggestions: geocode.error?.suggestions,
-    choose: (chosenPlace: PlaceKind) => editDraft({ chosenPlace, place: null }),
+    choose,
     takeSuggestion(address: string) {
       form.setValue('address', address, { shouldValidate: true });
       geocode.reset();

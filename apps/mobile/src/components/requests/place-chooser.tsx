@@ -1,6 +1,7 @@
 import House from 'lucide-react-native/icons/house';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -30,11 +31,6 @@ export function PlaceChooser({ details, onSubmit }: PlaceChooserProps) {
   const mustAsk = located !== null && options.suggested === null;
   const hasNoPosition = located !== null && !options.here;
   const title = t(mustAsk ? 'place.which' : 'place.question');
-  const hints = {
-    home: home?.address,
-    here: t('place.here_hint', { margin: formatMargin(located?.fix?.accuracyM ?? 0) }),
-    typed: undefined,
-  };
 
   function explain() {
     if (mustAsk && isAwayFrom(home, located.fix)) return t('place.away');
@@ -51,18 +47,14 @@ export function PlaceChooser({ details, onSubmit }: PlaceChooserProps) {
       )}
       <FieldError message={details.isUnanswered ? t('place.choose') : undefined} />
       {options.kinds.length > 1 || !kind ? (
-        <OptionGroup label={title}>
-          {options.kinds.map((option) => (
-            <OptionCard
-              key={option}
-              icon={icons[option]}
-              label={t(options.kinds.length > 1 ? `place.${option}` : 'place.typed_only')}
-              hint={hints[option]}
-              selected={option === kind}
-              onPress={() => details.choose(option)}
-            />
-          ))}
-        </OptionGroup>
+        <PlaceCards
+          title={title}
+          home={home}
+          located={located}
+          options={options}
+          kind={kind}
+          choose={details.choose}
+        />
       ) : null}
       {kind === 'typed' ? (
         <Card>
@@ -90,3 +82,37 @@ export function PlaceChooser({ details, onSubmit }: PlaceChooserProps) {
     </Section>
   );
 }
+
+type PlaceCardsProps = Pick<DetailsForm, 'home' | 'located' | 'options' | 'kind' | 'choose'> & {
+  title: string;
+};
+
+const PlaceCards = memo(function PlaceCards({
+  title,
+  home,
+  located,
+  options,
+  kind,
+  choose,
+}: PlaceCardsProps) {
+  const { t } = useTranslation('requests');
+  const hints = {
+    home: home?.address,
+    here: t('place.here_hint', { margin: formatMargin(located?.fix?.accuracyM ?? 0) }),
+    typed: undefined,
+  };
+  return (
+    <OptionGroup label={title}>
+      {options.kinds.map((option) => (
+        <OptionCard
+          key={option}
+          icon={icons[option]}
+          label={t(options.kinds.length > 1 ? `place.${option}` : 'place.typed_only')}
+          hint={hints[option]}
+          selected={option === kind}
+          onPress={() => choose(option)}
+        />
+      ))}
+    </OptionGroup>
+  );
+});
