@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import blindLines from '../../../testing/blind-chat-lines.json';
 import { maskContacts } from './mask-contacts';
 
 const lines = (text) => text.trim().split('\n');
@@ -10,6 +11,10 @@ const CONTACTS = lines(`
 «4155550111»
 Ask for Dana, «(415)555-0111».
 «555-0111» after five
+Send the invoice to «4155550111»
+Para la factura mi número es «4155550111»
+Para el precio marque al «5550111»
+Código de área «415 5550111»
 my cell is «555 0111»
 «5550111» works too
 «555.0111»
@@ -70,6 +75,10 @@ email me, «dana at example.com»
 
 const CLEAN = lines(`
 Probably 800-1200 depending on the pipe
+El modelo es 4827301 y la serie 6034178825
+Póliza 7261049, factura 3058812
+El código del portón es 4821937
+Mi número de póliza es 7261049
 $350-1275 with labor
 Quotes were 450, 600, 1200
 It runs 475-1130 sq ft
@@ -175,4 +184,11 @@ test('only ever replaces: what is left is the original, in order', () => {
     }),
     seeded,
   );
+});
+
+test('is right about 95% each way on lines written without sight of it', () => {
+  const shareMasked = (lines) =>
+    lines.filter((line) => maskContacts(line) !== line).length / lines.length;
+  expect(shareMasked(blindLines.sharesContact)).toBeGreaterThanOrEqual(0.95);
+  expect(shareMasked(blindLines.clean)).toBeLessThanOrEqual(0.05);
 });

@@ -9,7 +9,8 @@ const PHONE_WORDS = anyOf(String.raw`
   call(?:me|ing|back)? text(?:me|ing)? txt ring dial reach contact phone telephone tel ph cell
   cellphone mobile mob landline fax sms whats_?app wa\.me t\.me signal telegram viber facetime
   imessage venmo zelle digits hmu hit_me_up area_code country_code ll[aá]m[ae]me tel[eé]fono
-  celular appelez (?:my|his|her|our|their|new|best|direct|personal|office|work|home)_(?:number|num|no|line|#)`);
+  celular appelez (?:my|his|her|our|their|new|best|direct|personal|office|work|home)_(?:number|num|no|line|#)
+  (?:invoice|receipt)_to cel m[oó]vil (?:mi|su|nuestro)_n[uú]mero c[oó]digo_de_(?:[aá]rea|pa[ií]s)`);
 
 const REFERENCE_WORDS = anyOf(String.raw`
   model mdl serial s/n sn p/n pn m/n part sku upc ean barcode item catalog(?:ue)? product lot batch
@@ -22,7 +23,9 @@ const REFERENCE_WORDS = anyOf(String.raw`
   total price cost subtotal balance deductible coverage limit budget
   breaker circuit room apartment zone size dimension measure(?:ment)? pressure voltage temp(?:erature)?
   jan(?:uary)? feb(?:ruary)? march apr(?:il)? june july aug(?:ust)? sept?(?:ember)? oct(?:ober)?
-  nov(?:ember)? dec(?:ember)?`);
+  nov(?:ember)? dec(?:ember)?
+  serie modelo pieza licencia permiso reclamo reclamaci[oó]n siniestro p[oó]liza pedido orden factura
+  recibo referencia garant[ií]a c[oó]digo contraseña medidor precio`);
 
 const UNITS = anyOf(String.raw`
   sq sqft square sf ft feet foot inch(?:es)? mm cm meters? metres? yards? miles? km lbs? pounds? kg
@@ -35,7 +38,7 @@ const KEYWORD = new RegExp(
   'gi',
 );
 const CLAUSE_END =
-  /[!?;]|,\s|(?<!\b(?:no|num|nr|lic|ref|acct|inv|conf|reg|tel|ph))\.\s|\b(?:but|so|or|try)\b/i;
+  /[!?;]|,\s|(?<!\b(?:no|num|nr|lic|ref|acct|inv|conf|reg|tel|ph))\.\s|\b(?:but|so|or|try|pero|al)\b/i;
 const MEASURED = new RegExp(
   `^(?: ?(?:${UNITS})\\b| ?[°%]|(?: [a-z]+){1,2} (?:${STREETS})\\b)`,
   'i',
