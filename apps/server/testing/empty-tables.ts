@@ -7,7 +7,5 @@ export async function emptyTables(db, keepTables = []) {
   const kept = [...ALWAYS_KEPT, ...keepTables];
   const tables = (await db.introspection.getTables()).filter(({ name }) => !kept.includes(name));
   const deletions = tables.map(({ name }) => `delete from ${name};`).join('');
-  await sql
-    .raw(`begin; set local session_replication_role = replica; ${deletions} commit`)
-    .execute(db);
+  await sql.raw(`set local session_replication_role = replica; ${deletions}`).execute(db);
 }
